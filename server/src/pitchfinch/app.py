@@ -1,0 +1,52 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+from fastapi import FastAPI
+
+from pitchfinch.accounts.router import router as accounts_router
+from pitchfinch.ai.client import AiClient
+from pitchfinch.auth.identity import IdentityVerifier
+from pitchfinch.auth.router import router as auth_router
+from pitchfinch.database import create_database_engine, create_session_factory
+from pitchfinch.error_handlers import register_error_handlers
+from pitchfinch.schemas import ErrorResponse
+from pitchfinch.settings import AppSettings
+
+
+@dataclass(frozen=True)
+class Services:
+    """The external services that an entry point provides."""
+
+    identity_verifier: IdentityVerifier
+    ai_client: AiClient
+
+
+def create_app(settings: AppSettings, services: Services) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+
+    @asynccontextmanager
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Pitchfinch API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        # The bundled documentation pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.engine = engine
+    app.state.session_factory = create_session_factory(engine)
+    app.state.identity_verifier = services.identity_verifier
+    app.state.ai_client = services.ai_client
+
+    register_error_handlers(app)
+    app.include_router(auth_router)
+    app.include_router(accounts_router)
+    return app

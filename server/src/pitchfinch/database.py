@@ -1,0 +1,69 @@
+"""The declarative base, shared column types and the engine."""
+
+import enum
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+import asyncpg
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from pitchfinch.clock import get_current_time
+
+POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 3
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, insert_default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(insert_default=get_current_time)]
+
+
+def create_enum_type(enum_class: type[enum.Enum]) -> Enum:
+    """Store members by value as text, so that adding a member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=20,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text(),
+        datetime: DateTime(timezone=True),
+        enum.Enum: create_enum_type(enum.Enum),
+    }
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses the address itself, so libpq parameters such as `sslmode` keep working.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=lambda: asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        # Statement parameters hold contacts and pitch text, which must stay out of logs.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)

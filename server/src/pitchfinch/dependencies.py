@@ -1,0 +1,29 @@
+"""FastAPI dependencies for the objects that `create_app` stores on the application."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pitchfinch.database import SessionFactory
+from pitchfinch.settings import AppSettings
+
+
+async def get_settings(connection: HTTPConnection) -> AppSettings:
+    settings: AppSettings = connection.app.state.settings
+    return settings
+
+
+async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Provide the request's session and commit it when the handler returns without an error."""
+    session_factory: SessionFactory = connection.app.state.session_factory
+    async with session_factory() as session:
+        yield session
+        await session.commit()
+
+
+SettingsDependency = Annotated[AppSettings, Depends(get_settings)]
+# The "function" scope commits before the response is sent, so a failed commit is never a 200.
+SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,24 @@
+"""Errors that services raise. `error_handlers.py` renders them as `{code, message}`."""
+
+from typing import ClassVar
+
+
+class DomainError(Exception):
+    """Base class of expected failures. Clients receive the exception message."""
+
+    status_code: ClassVar[int]
+    code: ClassVar[str]
+
+
+class NotFoundError(DomainError):
+    """The row does not exist, or the user may not see it."""
+
+    status_code = 404
+    code = "not_found"
+
+
+class LimitExceededError(DomainError):
+    """The request would exceed a documented limit, which the message names."""
+
+    status_code = 422
+    code = "limit_exceeded"

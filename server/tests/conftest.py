@@ -1,0 +1,83 @@
+import asyncio
+
+import httpx
+import pytest
+from hypothesis import settings as hypothesis_settings
+
+from dev.databases import create_database, drop_database, generate_test_database_url
+from dev.identity import FakeIdentityVerifier
+from pitchfinch.ai.client import AiClient
+from pitchfinch.app import Services, create_app
+from pitchfinch.migrations import migrate_database
+from pitchfinch.models import metadata
+from pitchfinch.settings import AppSettings
+from tests.support.clients import SESSION_SECRET, create_client
+from tests.support.factories import create_user
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    """A database built by the real migrations and dropped after the run."""
+    url = generate_test_database_url()
+    await create_database(url)
+    await asyncio.to_thread(migrate_database, url)
+    yield url
+    await drop_database(url)
+
+
+@pytest.fixture(scope="session")
+async def shared_app(database_url):
+    settings = AppSettings(database_url=database_url, session_secret=SESSION_SECRET)
+    services = Services(FakeIdentityVerifier(), AiClient(httpx.AsyncClient(), model="stub"))
+    app = create_app(settings, services)
+    yield app
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+async def app(shared_app):
+    """The application on an empty database."""
+    async with shared_app.state.engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            await connection.execute(table.delete())
+    return shared_app
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture
+async def session(session_factory):
+    async with session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+async def user(session):
+    """An onboarded user on the free plan."""
+    return await create_user(session)
+
+
+@pytest.fixture
+async def pro_user(session):
+    return await create_user(session, is_pro=True)
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return create_client(app)
+
+
+@pytest.fixture
+def client(app, user):
+    return create_client(app, user)
+
+
+@pytest.fixture
+def pro_client(app, pro_user):
+    return create_client(app, pro_user)

@@ -1,0 +1,15 @@
+import httpx
+from pydantic import SecretStr
+
+from pitchfinch.auth.tokens import create_session_token
+
+SESSION_SECRET = SecretStr("test-session-secret-with-32-characters")
+
+
+def create_client(app, user=None):
+    """Return an in-process client that is signed in as `user`, if given."""
+    client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="https://testserver")
+    if user is not None:
+        token = create_session_token(user_id=user.id, secret=SESSION_SECRET)
+        client.headers["Authorization"] = f"Bearer {token}"
+    return client
