@@ -1,0 +1,36 @@
+import type { components } from './generated/schema';
+
+type Schemas = components['schemas'];
+
+export type ArchiveReason = Schemas['ArchiveReason'];
+export type BrandDetail = Schemas['BrandDetail'];
+export type BrandEvent = Schemas['BrandEvent'];
+export type BrandPage = Schemas['BrandPage'];
+export type BrandReference = Schemas['BrandReference'];
+export type BrandSummary = Schemas['BrandSummary'];
+export type Category = Schemas['Category'];
+export type Contact = Schemas['Contact'];
+export type CustomBrandInput = Schemas['CustomBrandInput'];
+export type Entitlement = Schemas['Entitlement'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type EventType = Schemas['EventType'];
+export type GeneratedPitch = Schemas['GeneratedPitch'];
+export type GenerationRequest = Schemas['GenerationRequest'];
+export type LockedSpark = Schemas['LockedSpark'];
+export type PipelineEntry = Schemas['PipelineEntry'];
+export type PipelineEntryUpdate = Schemas['PipelineEntryUpdate'];
+export type Pitch = Schemas['Pitch'];
+export type PitchPage = Schemas['PitchPage'];
+export type PitchUpdate = Schemas['PitchUpdate'];
+export type Platform = Schemas['Platform'];
+export type PlatformName = Schemas['PlatformName'];
+export type PreferencesUpdate = Schemas['PreferencesUpdate'];
+export type Profile = Schemas['Profile'];
+export type ProfileUpdate = Schemas['ProfileUpdate'];
+export type SignInResponse = Schemas['SignInResponse'];
+export type SparkWeek = Schemas['SparkWeek'];
+export type Stage = Schemas['Stage'];
+export type StageChange = Schemas['StageChange'];
+export type ThemePreference = Schemas['Theme'];
+export type Tone = Schemas['Tone'];
+export type UnlockedSpark = Schemas['UnlockedSpark'];

@@ -1,0 +1,10 @@
+// Hermes lacks these constructors, which Node provides.
+for (const name of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
