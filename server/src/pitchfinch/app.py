@@ -8,10 +8,27 @@ from pitchfinch.accounts.router import router as accounts_router
 from pitchfinch.ai.client import AiClient
 from pitchfinch.auth.identity import IdentityVerifier
 from pitchfinch.auth.router import router as auth_router
+from pitchfinch.brands.router import router as brands_router
 from pitchfinch.database import create_database_engine, create_session_factory
+from pitchfinch.entitlements.router import router as entitlements_router
 from pitchfinch.error_handlers import register_error_handlers
+from pitchfinch.pipeline.router import router as pipeline_router
+from pitchfinch.pitches.router import router as pitches_router
+from pitchfinch.public.router import router as public_router
 from pitchfinch.schemas import ErrorResponse
 from pitchfinch.settings import AppSettings
+from pitchfinch.sparks.router import router as sparks_router
+
+ROUTERS = (
+    public_router,
+    auth_router,
+    accounts_router,
+    entitlements_router,
+    brands_router,
+    sparks_router,
+    pitches_router,
+    pipeline_router,
+)
 
 
 @dataclass(frozen=True)
@@ -47,6 +64,6 @@ def create_app(settings: AppSettings, services: Services) -> FastAPI:
     app.state.ai_client = services.ai_client
 
     register_error_handlers(app)
-    app.include_router(auth_router)
-    app.include_router(accounts_router)
+    for router in ROUTERS:
+        app.include_router(router)
     return app

@@ -16,6 +16,7 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from pitchfinch.clock import get_current_time
+from pitchfinch.errors import DatabaseUnavailableError
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 3
@@ -53,11 +54,18 @@ class Base(DeclarativeBase):
     }
 
 
+async def connect_to_database(database_url: str) -> asyncpg.Connection:
+    try:
+        # asyncpg parses the address itself, so libpq parameters such as `sslmode` keep working.
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, ValueError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        raise DatabaseUnavailableError from error
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
-    # asyncpg parses the address itself, so libpq parameters such as `sslmode` keep working.
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        async_creator=lambda: connect_to_database(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
         # Statement parameters hold contacts and pitch text, which must stay out of logs.

@@ -7,6 +7,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pitchfinch.ai.client import AiClient
 from pitchfinch.database import SessionFactory
 from pitchfinch.settings import AppSettings
 
@@ -14,6 +15,11 @@ from pitchfinch.settings import AppSettings
 async def get_settings(connection: HTTPConnection) -> AppSettings:
     settings: AppSettings = connection.app.state.settings
     return settings
+
+
+async def get_ai_client(connection: HTTPConnection) -> AiClient:
+    ai_client: AiClient = connection.app.state.ai_client
+    return ai_client
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
@@ -24,6 +30,7 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
         await session.commit()
 
 
+AiClientDependency = Annotated[AiClient, Depends(get_ai_client)]
 SettingsDependency = Annotated[AppSettings, Depends(get_settings)]
 # The "function" scope commits before the response is sent, so a failed commit is never a 200.
 SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]

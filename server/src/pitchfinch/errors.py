@@ -22,3 +22,13 @@ class LimitExceededError(DomainError):
 
     status_code = 422
     code = "limit_exceeded"
+
+
+class DatabaseUnavailableError(DomainError):
+    """The cause, which may name a host or a role, stays out of the message."""
+
+    status_code = 503
+    code = "database_unavailable"
+
+    def __init__(self) -> None:
+        super().__init__("The database is unavailable.")

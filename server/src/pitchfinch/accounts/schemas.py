@@ -2,12 +2,16 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import AfterValidator, Field, field_validator
 
 from pitchfinch.accounts.models import PlatformName, Theme
 from pitchfinch.categories import Category
-from pitchfinch.schemas import ApiModel, TrimmedText
+from pitchfinch.schemas import ApiModel, TrimmedText, quantize_to_hundredths
 from pitchfinch.urls import WebUrl
+
+Percentage = Annotated[
+    Decimal, Field(ge=0, le=100, decimal_places=2), AfterValidator(quantize_to_hundredths)
+]
 
 
 class Platform(ApiModel):
@@ -21,7 +25,7 @@ class ProfileUpdate(ApiModel):
     niches: list[Category] = Field(default_factory=list, max_length=3)
     niche_text: TrimmedText = Field(default="", max_length=60)
     platforms: list[Platform] = Field(default_factory=list, max_length=len(PlatformName))
-    engagement_rate: Annotated[Decimal, Field(ge=0, le=100, decimal_places=2)] | None = None
+    engagement_rate: Percentage | None = None
     bio: TrimmedText = Field(default="", max_length=280)
     portfolio_url: WebUrl | None = None
 

@@ -1,4 +1,4 @@
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +15,11 @@ async def get_or_create_user(session: AsyncSession, *, google_sub: str) -> User:
         .returning(User)
     )
     return (await session.scalars(statement)).one()
+
+
+async def lock_user(session: AsyncSession, *, user: User) -> None:
+    """Serialize the transactions of `user` that check a limit or an ordering before they write."""
+    await session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
 
 
 async def get_profile(session: AsyncSession, *, user: User) -> Profile:

@@ -54,11 +54,6 @@ def upgrade() -> None:
         sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("pro_only_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_active", sa.Boolean(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=True),
-        sa.Column("recent_news", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["owner_id"], ["users.id"], name=op.f("fk_brands_owner_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
         sa.UniqueConstraint("website_key", name=op.f("uq_brands_website_key")),
     )
@@ -69,7 +64,6 @@ def upgrade() -> None:
         ["category", "search_name", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_brands_owner_id"), "brands", ["owner_id"], unique=False)
     op.create_index(op.f("ix_brands_search_name_id"), "brands", ["search_name", "id"], unique=False)
     op.create_index(
         "ix_brands_search_name_trigrams",
@@ -163,7 +157,6 @@ def downgrade() -> None:
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_brands_search_name_id"), table_name="brands")
-    op.drop_index(op.f("ix_brands_owner_id"), table_name="brands")
     op.drop_index(op.f("ix_brands_category_search_name_id"), table_name="brands")
     op.drop_index(op.f("ix_brands_added_at"), table_name="brands")
     op.drop_table("brands")

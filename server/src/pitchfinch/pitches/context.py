@@ -1,0 +1,63 @@
+"""Loads everything that a pitch prompt may contain. Contacts are deliberately absent."""
+
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pitchfinch.accounts.models import User
+from pitchfinch.accounts.schemas import Profile
+from pitchfinch.accounts.service import get_profile
+from pitchfinch.brands.models import Brand, BrandEvent
+from pitchfinch.brands.service import get_visible_brand, select_latest_events
+from pitchfinch.pitches.errors import NicheRequiredError
+from pitchfinch.pitches.models import Pitch
+from pitchfinch.pitches.schemas import GenerationRequest
+from pitchfinch.pitches.service import get_brand_pitch, select_user_pitches
+from pitchfinch.sparks.service import get_spark_event
+
+
+@dataclass(frozen=True)
+class PitchContext:
+    request: GenerationRequest
+    profile: Profile
+    brand: Brand
+    event: BrandEvent | None
+    # The pitch that a follow-up refers to.
+    sent_pitch: Pitch | None
+    # The version that a regeneration must differ from.
+    previous_pitch: Pitch | None
+
+
+async def load_pitch_context(
+    session: AsyncSession, *, user: User, request: GenerationRequest
+) -> PitchContext:
+    brand = await get_visible_brand(session, user=user, brand_id=request.brand_id)
+    profile = await get_profile(session, user=user)
+    if not profile.niches and not profile.niche_text:
+        raise NicheRequiredError("The profile needs niches or nicheText before a generation.")
+    sent_pitch = None
+    if request.follow_up_to_pitch_id:
+        sent_pitch = await get_brand_pitch(
+            session, user=user, brand_id=brand.id, pitch_id=request.follow_up_to_pitch_id
+        )
+    previous_pitch = await session.scalar(
+        select_user_pitches(user)
+        .filter_by(brand_id=brand.id, follow_up_to_pitch_id=request.follow_up_to_pitch_id)
+        .limit(1)
+    )
+    event = await find_prompt_event(session, request=request, sent_pitch=sent_pitch)
+    return PitchContext(request, profile, brand, event, sent_pitch, previous_pitch)
+
+
+async def find_prompt_event(
+    session: AsyncSession, *, request: GenerationRequest, sent_pitch: Pitch | None
+) -> BrandEvent | None:
+    if request.spark_id:
+        return await get_spark_event(session, spark_id=request.spark_id, brand_id=request.brand_id)
+    statement = select_latest_events(request.brand_id).limit(1)
+    if sent_pitch:
+        statement = statement.where(
+            BrandEvent.event_date >= sent_pitch.created_at.date(),
+            BrandEvent.id != sent_pitch.event_id,
+        )
+    return await session.scalar(statement)

@@ -1,0 +1,6 @@
+from pitchfinch.errors import DomainError
+
+
+class NicheRequiredError(DomainError):
+    status_code = 422
+    code = "niche_required"
