@@ -1,0 +1,76 @@
+"""The guards of the curator pages: sign-in, the CSRF token and response headers."""
+
+import secrets
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request, Response
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.middleware.base import RequestResponseEndpoint
+
+from pitchfinch.curators import accounts
+from pitchfinch.curators.models import Curator
+from pitchfinch.dependencies import SessionDependency
+from pitchfinch.errors import DomainError
+
+SECURITY_HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'; "
+        "object-src 'none'"
+    ),
+    "Referrer-Policy": "same-origin",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+class SignInRequiredError(DomainError):
+    status_code = 401
+    code = "sign_in_required"
+
+
+class InvalidCsrfTokenError(DomainError):
+    status_code = 403
+    code = "invalid_csrf_token"
+
+
+async def find_curator(session: AsyncSession, connection: HTTPConnection) -> Curator | None:
+    login_id = connection.session.get("login_id")
+    if login_id is None:
+        return None
+    return await accounts.find_signed_in_curator(session, login_id=UUID(login_id))
+
+
+async def get_current_curator(request: Request, session: SessionDependency) -> Curator:
+    curator = await find_curator(session, request)
+    if curator is None:
+        raise SignInRequiredError("The request has no valid curator cookie.")
+    # A copy of the address, because a rollback expires `curator` before an error page renders.
+    request.state.curator_email = curator.email
+    return curator
+
+
+def get_csrf_token(request: Request) -> str:
+    token: str = request.session.setdefault("csrf_token", secrets.token_urlsafe())
+    return token
+
+
+async def verify_csrf_token(request: Request) -> None:
+    if request.method == "GET":
+        return
+    submitted_token = str((await request.form()).get("csrf_token"))
+    if not secrets.compare_digest(
+        submitted_token.encode(errors="replace"), get_csrf_token(request).encode()
+    ):
+        raise InvalidCsrfTokenError("This form has expired. Go back, reload it and try again.")
+
+
+async def add_security_headers(request: Request, call_next: RequestResponseEndpoint) -> Response:
+    response = await call_next(request)
+    response.headers.update(SECURITY_HEADERS)
+    # Only static files have an ETag. Pages hold contacts, which must not outlive a sign-out.
+    response.headers["Cache-Control"] = "no-cache" if "ETag" in response.headers else "no-store"
+    return response
+
+
+CurrentCurator = Annotated[Curator, Depends(get_current_curator)]
