@@ -1,11 +1,13 @@
 """The types that the curator pages and the CLI exchange with `service.py`."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, field
 from enum import StrEnum
+from functools import cached_property
 from typing import Any
 
+from pitchfinch.brands.models import Brand
 from pitchfinch.database import Base
 
 # Receives the number of database rows written so far, then the total.
@@ -64,24 +66,43 @@ class ParsedFile:
     rows: list[ParsedRow]
 
 
+@dataclass(frozen=True)
+class DirectorySnapshot:
+    """Stored column values. An import loads `contacts` or `events`, according to its kind."""
+
+    brands: list[FieldValues]
+    contacts: list[FieldValues] = field(default_factory=list)
+    events: list[FieldValues] = field(default_factory=list)
+
+
 @dataclass
 class ChangeSet:
     """The outcome of each row, and the column values to write, by model."""
 
     rows: list[PlannedRow] = field(default_factory=list)
-    inserts: dict[type[Base], list[FieldValues]] = field(default_factory=dict)
-    updates: dict[type[Base], list[FieldValues]] = field(default_factory=dict)
+    inserts: dict[type[Base], list[FieldValues]] = field(default_factory=lambda: defaultdict(list))
+    updates: dict[type[Base], list[FieldValues]] = field(default_factory=lambda: defaultdict(list))
 
 
 @dataclass(frozen=True)
 class ImportPlan:
-    """What importing a file does to the directory. `rows` are sorted by status, then number."""
+    """What importing a file does to the directory."""
 
     source: ParsedFile
     pro_only_days: int | None
-    rows: list[PlannedRow]
-    # Lower than the count of new rows when a brand has several rows. Zero for events.
-    new_brand_count: int
+    directory: DirectorySnapshot
+    changes: ChangeSet
+
+    @cached_property
+    def rows(self) -> list[PlannedRow]:
+        """Every row, sorted by status and then by number."""
+        ranks = {status: rank for rank, status in enumerate(RowStatus)}
+        return sorted(self.changes.rows, key=lambda row: (ranks[row.status], row.row_number))
+
+    @property
+    def new_brand_count(self) -> int:
+        """Lower than the count of new rows when a brand has several rows. Zero for events."""
+        return len(self.changes.inserts.get(Brand, []))
 
     @property
     def kind(self) -> ImportKind:
