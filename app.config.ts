@@ -50,8 +50,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    // Without this, iOS reports the app's language as the locale that Intl formats for.
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      // Lets dates and amounts follow the phone's language, although the app's text is English.
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP reaches only a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
