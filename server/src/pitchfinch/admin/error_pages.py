@@ -9,7 +9,8 @@ from starlette.exceptions import HTTPException
 
 from pitchfinch.admin.rendering import redirect_to, render_page
 from pitchfinch.admin.security import SignInRequiredError
-from pitchfinch.errors import DomainError, NotFoundError
+from pitchfinch.database import is_connection_error
+from pitchfinch.errors import DatabaseUnavailableError, DomainError, NotFoundError
 
 
 def render_error_page(request: Request, status_code: int, message: str) -> Response:
@@ -51,7 +52,10 @@ def register_error_pages(admin: FastAPI) -> None:
             return render_not_found_page(request)
         return render_error_page(request, error.status_code, error.detail)
 
+    # Starlette raises the exception again afterwards, and the parent application logs it.
     @admin.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+        if is_connection_error(error):
+            return await handle_domain_error(request, DatabaseUnavailableError())
         message = "The server could not finish the request. Try again in a moment."
         return render_error_page(request, HTTPStatus.INTERNAL_SERVER_ERROR, message)

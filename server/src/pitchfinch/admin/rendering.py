@@ -38,10 +38,10 @@ def get_initials(name: str) -> str:
     return ("".join(word[0] for word in words[:2]) or name[0]).upper()
 
 
-def build_page_href(request: Request, **position: object) -> str:
-    """Return a link to the current list, with the same filters, at another `position`."""
+def build_page_href(request: Request, **parameters: object) -> str:
+    """Link to the current list with `parameters` changed and its page position reset."""
     url = request.url.remove_query_params(["after", "before", "page"])
-    return f"?{url.include_query_params(**position).query}"
+    return f"?{url.include_query_params(**parameters).query}"
 
 
 environment = jinja2.Environment(
@@ -75,13 +75,6 @@ def render_page(
     return templates.TemplateResponse(request, template_name, context, status_code)
 
 
-def redirect_to(request: Request, path: str, *, notice: str | None = None) -> Response:
-    """Redirect to `path`, whose page shows `notice` once."""
-    if notice is not None:
-        request.session["notice"] = notice
-    return RedirectResponse(path, HTTPStatus.SEE_OTHER)
-
-
 def render_form(
     request: Request,
     template_name: str,
@@ -98,3 +91,12 @@ def render_form(
         field_errors=error.field_errors if error else {},
         **context,
     )
+
+
+def redirect_to(
+    request: Request, path: str, *, notice: str | None = None, tint: str = "green"
+) -> Response:
+    """Redirect to `path`, whose page shows `notice` once."""
+    if notice is not None:
+        request.session["notice"] = {"text": notice, "tint": tint}
+    return RedirectResponse(path, HTTPStatus.SEE_OTHER)

@@ -34,18 +34,16 @@ class InvalidCsrfTokenError(DomainError):
     code = "invalid_csrf_token"
 
 
-async def find_curator(session: AsyncSession, connection: HTTPConnection) -> Curator | None:
-    login_id = connection.session.get("login_id")
-    if login_id is None:
-        return None
-    return await accounts.find_signed_in_curator(session, login_id=UUID(login_id))
+async def authenticate_curator(session: AsyncSession, connection: HTTPConnection) -> Curator:
+    if login_id := connection.session.get("login_id"):
+        curator = await accounts.find_signed_in_curator(session, login_id=UUID(login_id))
+        if curator is not None:
+            return curator
+    raise SignInRequiredError("The request has no valid curator cookie.")
 
 
 async def get_current_curator(request: Request, session: SessionDependency) -> Curator:
-    curator = await find_curator(session, request)
-    if curator is None:
-        raise SignInRequiredError("The request has no valid curator cookie.")
-    # A copy of the address, because a rollback expires `curator` before an error page renders.
+    curator = await authenticate_curator(session, request)
     request.state.curator_email = curator.email
     return curator
 

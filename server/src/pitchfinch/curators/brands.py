@@ -1,7 +1,7 @@
 """Lists and edits directory brands. Every query excludes custom brands."""
 
 from collections import Counter
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, datetime, time
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -18,7 +18,7 @@ from pitchfinch.curators.pages import Page, fetch_page
 from pitchfinch.curators.schemas import BrandFields, BrandQuery, BrandStatus
 from pitchfinch.errors import NotFoundError
 
-PROPOSED_PRO_ONLY_PERIOD = timedelta(days=7)
+PROPOSED_PRO_ONLY_DAYS = 7
 
 
 async def list_brands(session: AsyncSession, *, query: BrandQuery) -> Page:

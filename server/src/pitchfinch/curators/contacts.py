@@ -39,7 +39,8 @@ async def list_brand_contacts(session: AsyncSession, *, brand: Brand) -> Sequenc
 
 
 async def get_contact(session: AsyncSession, *, contact_id: UUID) -> BrandContact:
-    contact = await session.scalar(select_contacts().where(BrandContact.id == contact_id))
+    statement = select_contacts().where(BrandContact.id == contact_id)
+    contact: BrandContact | None = await session.scalar(statement)
     if contact is None:
         raise NotFoundError(f"No contact has the id {contact_id}.")
     return contact

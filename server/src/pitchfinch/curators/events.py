@@ -48,7 +48,8 @@ async def list_brand_events(session: AsyncSession, *, brand: Brand) -> Sequence[
 
 
 async def get_event(session: AsyncSession, *, event_id: UUID) -> BrandEvent:
-    event = await session.scalar(select_events().where(BrandEvent.id == event_id))
+    statement = select_events().where(BrandEvent.id == event_id)
+    event: BrandEvent | None = await session.scalar(statement)
     if event is None:
         raise NotFoundError(f"No event has the id {event_id}.")
     return event

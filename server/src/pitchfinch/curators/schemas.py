@@ -16,6 +16,9 @@ from pitchfinch.brands.fields import (
 from pitchfinch.brands.models import EventType
 from pitchfinch.categories import Category
 from pitchfinch.schemas import QueryParameters
+from pitchfinch.sparks.schemas import WhyNow
+from pitchfinch.spreadsheets.limits import MAX_PRO_ONLY_DAYS
+from pitchfinch.spreadsheets.schemas import DateOrder, RowStatus
 from pitchfinch.urls import WebUrl
 
 MIN_PASSWORD_LENGTH = 12
@@ -52,6 +55,15 @@ class EventFields(BaseModel):
     source_url: WebUrl | None = None
 
 
+class SparkFields(BaseModel):
+    why_now: WhyNow
+
+
+class ImportOptions(BaseModel):
+    date_order: DateOrder | None = None
+    pro_only_days: int | None = Field(default=None, ge=1, le=MAX_PRO_ONLY_DAYS)
+
+
 class BrandStatus(StrEnum):
     ACTIVE = "active"
     PRO_ONLY = "pro only"
@@ -79,3 +91,9 @@ class BrandQuery(ListQuery):
 class EventQuery(ListQuery):
     type: EventType | None = None
     period: EventPeriod | None = None
+
+
+class ImportRowQuery(QueryParameters):
+    date_order: DateOrder | None = None
+    status: RowStatus | None = None
+    page: int = Field(default=1, ge=1)

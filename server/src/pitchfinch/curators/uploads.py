@@ -32,7 +32,7 @@ async def get_upload(session: AsyncSession, *, curator: Curator, upload_id: UUID
     )
     if upload is None:
         raise UploadExpiredError(
-            "This file was already imported, was canceled or has expired. Upload it again if needed."
+            "This file was already imported, or its review was canceled or has expired."
         )
     return upload
 

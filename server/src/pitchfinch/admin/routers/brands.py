@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
@@ -26,7 +27,8 @@ async def list_brands(
 @router.get("/new")
 async def show_new_brand_form(request: Request) -> Response:
     today = get_current_date()
-    values = {"open_since": today, "pro_only_until": today + brands.PROPOSED_PRO_ONLY_PERIOD}
+    pro_only_until = today + timedelta(days=brands.PROPOSED_PRO_ONLY_DAYS)
+    values = {"open_since": today, "pro_only_until": pro_only_until}
     return render_form(request, "brands/form.html", values, brand=None)
 
 

@@ -6,6 +6,10 @@
   box-shadow: var(--card-shadow);
 }
 
+.card-footer {
+  margin-top: auto;
+}
+
 .pill {
   display: inline-block;
   padding: 3px 10px;
@@ -69,6 +73,17 @@
   padding: 16px;
   color: var(--text-muted);
   font-size: 0.8125rem;
+  font-weight: 400;
+}
+
+a.statistic:hover,
+.statistic[aria-current] {
+  border-color: var(--tint-text);
+  text-decoration: none;
+}
+
+.statistic[aria-current] {
+  box-shadow: 0 0 0 1px var(--tint-text);
 }
 
 .statistic strong {
@@ -126,6 +141,12 @@ dialog p {
   background: var(--inset);
 }
 
+.error-list {
+  padding-left: 32px;
+  color: var(--danger);
+  font-size: 0.875rem;
+}
+
 .details {
   display: flex;
   flex-wrap: wrap;
@@ -134,6 +155,10 @@ dialog p {
 
 .details dt {
   margin-bottom: 4px;
+}
+
+.category-bars {
+  margin-top: 8px;
 }
 
 .category-bars a {
@@ -171,6 +196,10 @@ progress {
 ::-moz-progress-bar {
   border-radius: 999px;
   background: var(--tint-text);
+}
+
+.sparks:has(.spark) {
+  grid-template-columns: repeat(auto-fill, minmax(min(22rem, 100%), 1fr));
 }
 
 .spark .inset {

@@ -1,4 +1,4 @@
-// Confirmation dialogs, single submission, and the question before unsaved changes are lost.
+// Behavior that the forms opt into through data attributes.
 
 for (const button of document.querySelectorAll('[data-opens-dialog]')) {
   button.addEventListener('click', () => {
@@ -32,4 +32,11 @@ for (const input of document.querySelectorAll('input[data-max-bytes]')) {
     input.setCustomValidity(isTooLarge ? input.dataset.tooLargeMessage : '');
     if (isTooLarge) input.reportValidity();
   });
+}
+
+// Keeps a choice while its page is filtered or paged through, which loads the page again.
+for (const checkbox of document.querySelectorAll('input[data-persists]')) {
+  const storageKey = `${location.pathname}:${checkbox.name}`;
+  checkbox.checked = JSON.parse(sessionStorage.getItem(storageKey)) ?? checkbox.checked;
+  checkbox.addEventListener('change', () => sessionStorage.setItem(storageKey, checkbox.checked));
 }

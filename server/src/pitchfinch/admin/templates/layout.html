@@ -28,7 +28,7 @@
       </div>
       <div class="actions">{% block actions %}{% endblock %}</div>
     </div>
-    {% if "notice" in request.session %}{{ ui.banner(request.session.pop("notice"), "green") }}{% endif %}
+    {% if "notice" in request.session %}{{ ui.banner(**request.session.pop("notice")) }}{% endif %}
     {% block content %}{% endblock %}
   </main>
 </div>

@@ -15,7 +15,7 @@
     {% if failure is defined %}
       {{ ui.banner(failure, "red") }}
     {% elif "notice" in request.session %}
-      {{ ui.banner(request.session.pop("notice"), "green") }}
+      {{ ui.banner(**request.session.pop("notice")) }}
     {% endif %}
     {{ forms.text_input("email", "Email", type="email", autocomplete="username") }}
     {{ forms.text_input("password", "Password", type="password", autocomplete="current-password", value="") }}

@@ -32,8 +32,11 @@
 </p>
 {% endmacro %}
 
-{% macro statistic(value, label, tint) %}
-<div class="card statistic tint-{{ tint }}"><strong>{{ value|number }}</strong><span>{{ label }}</span></div>
+{% macro statistic(value, label, tint, href=none, is_current=false) %}
+{% set tag = "a" if href else "div" %}
+<{{ tag }} class="card statistic tint-{{ tint }}" {{ {"href": href or none, "aria-current": "true" if is_current else none}|xmlattr }}>
+  <strong>{{ value|number }}</strong> <span>{{ label }}</span>
+</{{ tag }}>
 {% endmacro %}
 
 {# The call body holds the actions that lead out of the empty state. #}
