@@ -3,11 +3,12 @@ const ALPHANUMERIC_CHARACTER = /[\p{L}\p{N}]\p{M}*/u;
 // A flag, or one code point with its modifiers and the code points joined to it.
 const FIRST_SYMBOL = /[\u{1f1e6}-\u{1f1ff}]{2}|\S(?:[\ufe0f\u{1f3fb}-\u{1f3ff}]|\u200d\S)*/u;
 
-// Must equal the result of `normalize_search_text` on the server. "ß" and "ς" are the letters in
-// current use for which Python's `casefold` differs from `toLowerCase`.
+// Mirrors `normalize_search_text` on the server. The first three entries are where Python's
+// `casefold` differs from `toLowerCase`, apart from Cherokee and historic Cyrillic letters.
 const SEARCH_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   ς: 'σ',
+  '\u0345': 'ι',
   ø: 'o',
   ł: 'l',
   đ: 'd',
@@ -64,8 +65,8 @@ export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
     .replace(SEARCH_REPLACEMENT_KEYS, (character) => SEARCH_REPLACEMENTS[character] ?? character)
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
