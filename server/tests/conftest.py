@@ -1,16 +1,16 @@
 import asyncio
 
-import httpx
 import pytest
 from hypothesis import settings as hypothesis_settings
 
+from dev.ai import create_in_process_ai_client
 from dev.databases import create_database, drop_database, generate_test_database_url
 from dev.identity import FakeIdentityVerifier
-from pitchfinch.ai.client import AiClient
 from pitchfinch.app import Services, create_app
 from pitchfinch.migrations import migrate_database
 from pitchfinch.models import metadata
 from pitchfinch.settings import AppSettings
+from tests.support.ai import StubAiTransport
 from tests.support.clients import SESSION_SECRET, create_client
 from tests.support.factories import create_user
 
@@ -31,15 +31,26 @@ async def database_url():
 @pytest.fixture(scope="session")
 async def shared_app(database_url):
     settings = AppSettings(database_url=database_url, session_secret=SESSION_SECRET)
-    services = Services(FakeIdentityVerifier(), AiClient(httpx.AsyncClient(), model="stub"))
+    services = Services(FakeIdentityVerifier(), create_in_process_ai_client(StubAiTransport()))
     app = create_app(settings, services)
     yield app
     await app.state.engine.dispose()
 
 
 @pytest.fixture
-async def app(shared_app):
-    """The application on an empty database."""
+def stub_ai():
+    return StubAiTransport()
+
+
+@pytest.fixture
+def ai_client(stub_ai):
+    return create_in_process_ai_client(stub_ai)
+
+
+@pytest.fixture
+async def app(shared_app, ai_client):
+    """The application on an empty database, with `stub_ai` as its model."""
+    shared_app.state.ai_client = ai_client
     async with shared_app.state.engine.begin() as connection:
         for table in reversed(metadata.sorted_tables):
             await connection.execute(table.delete())

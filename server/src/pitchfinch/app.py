@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from fastapi import FastAPI
 
 from pitchfinch.accounts.router import router as accounts_router
+from pitchfinch.admin.app import mount_admin
 from pitchfinch.ai.client import AiClient
 from pitchfinch.auth.identity import IdentityVerifier
 from pitchfinch.auth.router import router as auth_router
@@ -12,9 +13,11 @@ from pitchfinch.brands.router import router as brands_router
 from pitchfinch.database import create_database_engine, create_session_factory
 from pitchfinch.entitlements.router import router as entitlements_router
 from pitchfinch.error_handlers import register_error_handlers
+from pitchfinch.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from pitchfinch.pipeline.router import router as pipeline_router
 from pitchfinch.pitches.router import router as pitches_router
 from pitchfinch.public.router import router as public_router
+from pitchfinch.scheduler import create_scheduler
 from pitchfinch.schemas import ErrorResponse
 from pitchfinch.settings import AppSettings
 from pitchfinch.sparks.router import router as sparks_router
@@ -41,10 +44,14 @@ class Services:
 
 def create_app(settings: AppSettings, services: Services) -> FastAPI:
     engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
 
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(session_factory, services.ai_client)
+        scheduler.start()
         yield
+        scheduler.shutdown()
         await engine.dispose()
 
     app = FastAPI(
@@ -59,11 +66,14 @@ def create_app(settings: AppSettings, services: Services) -> FastAPI:
     )
     app.state.settings = settings
     app.state.engine = engine
-    app.state.session_factory = create_session_factory(engine)
+    app.state.session_factory = session_factory
     app.state.identity_verifier = services.identity_verifier
     app.state.ai_client = services.ai_client
 
+    app.add_middleware(BodyLimitMiddleware, exempt_path_prefix="/admin/")
+    app.add_middleware(RequestContextMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    mount_admin(app, settings)
     return app

@@ -9,11 +9,15 @@ import typer
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pitchfinch.database import SessionFactory, create_database_engine, create_session_factory
+from pitchfinch.database import (
+    UNDEFINED_TABLE,
+    SessionFactory,
+    create_database_engine,
+    create_session_factory,
+    get_sqlstate,
+)
 from pitchfinch.errors import DatabaseUnavailableError, DomainError
 from pitchfinch.settings import DatabaseSettings, SettingsError, load_settings
-
-UNDEFINED_TABLE_SQLSTATE = "42P01"
 
 ResultT = TypeVar("ResultT")
 
@@ -35,7 +39,7 @@ def report_errors() -> Iterator[None]:
     except DBAPIError as error:
         if error.connection_invalidated:
             exit_with_error("The connection to PostgreSQL at DATABASE_URL was lost.")
-        if getattr(error.orig, "sqlstate", None) == UNDEFINED_TABLE_SQLSTATE:
+        if get_sqlstate(error) == UNDEFINED_TABLE:
             exit_with_error("The database schema is out of date. Run `pitchfinch migrate`.")
         raise
 

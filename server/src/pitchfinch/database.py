@@ -7,6 +7,8 @@ from uuid import UUID, uuid4
 
 import asyncpg
 from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -20,6 +22,10 @@ from pitchfinch.errors import DatabaseUnavailableError
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 3
+
+# SQLSTATE codes.
+FOREIGN_KEY_VIOLATION = "23503"
+UNDEFINED_TABLE = "42P01"
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -75,3 +81,14 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def get_sqlstate(error: Exception) -> str | None:
+    return getattr(error.orig, "sqlstate", None) if isinstance(error, DBAPIError) else None
+
+
+def is_connection_error(error: Exception) -> bool:
+    """Return whether an open connection was lost, or the pool had none free in time."""
+    if isinstance(error, DBAPIError):
+        return error.connection_invalidated
+    return isinstance(error, PoolTimeoutError | ConnectionError)
