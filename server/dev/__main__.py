@@ -13,6 +13,7 @@ from dev.databases import (
     create_database,
     create_temporary_database,
     get_configured_database_url,
+    get_database_name,
     report_setup_errors,
 )
 from dev.seed import seed_database
@@ -48,6 +49,7 @@ def run_dev_server(
             app = create_dev_app(database_url)
             migrate_database(database_url)
         asyncio.run(load_sample_data(database_url))
+        typer.echo(f"Using the database {get_database_name(database_url)}.")
         config = uvicorn.Config(app, host=host, port=port, timeout_graceful_shutdown=1)
         configure_logging()
         uvicorn.Server(config).run()

@@ -8,11 +8,11 @@ from dev.databases import create_database, drop_database, generate_test_database
 from dev.identity import FakeIdentityVerifier
 from pitchfinch.app import Services, create_app
 from pitchfinch.migrations import migrate_database
-from pitchfinch.models import metadata
 from pitchfinch.settings import AppSettings
 from tests.support.ai import StubAiTransport
 from tests.support.clients import SESSION_SECRET, create_client
-from tests.support.factories import create_user
+from tests.support.databases import delete_all_rows
+from tests.support.factories import create_brand, create_user
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -51,9 +51,7 @@ def ai_client(stub_ai):
 async def app(shared_app, ai_client):
     """The application on an empty database, with `stub_ai` as its model."""
     shared_app.state.ai_client = ai_client
-    async with shared_app.state.engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            await connection.execute(table.delete())
+    await delete_all_rows(shared_app.state.engine)
     return shared_app
 
 
@@ -77,6 +75,12 @@ async def user(session):
 @pytest.fixture
 async def pro_user(session):
     return await create_user(session, is_pro=True)
+
+
+@pytest.fixture
+async def brand(session):
+    """A directory brand that every user may see."""
+    return await create_brand(session)
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from pitchfinch.database import FOREIGN_KEY_VIOLATION, get_sqlstate, is_connection_error
@@ -30,7 +31,7 @@ def render_unexpected_error(error: Exception) -> JSONResponse:
     """Render an exception for which no handler is registered."""
     if is_connection_error(error):
         return render_domain_error(DatabaseUnavailableError())
-    if get_sqlstate(error) == FOREIGN_KEY_VIOLATION:
+    if get_sqlstate(error) == FOREIGN_KEY_VIOLATION or isinstance(error, StaleDataError):
         return render_domain_error(NotFoundError("A row was deleted during the request."))
     logger.error("The request raised an unexpected exception.", exc_info=error)
     body = ErrorResponse(code="internal_error", message="The server failed unexpectedly.")

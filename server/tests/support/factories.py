@@ -8,6 +8,9 @@ from pitchfinch.accounts.models import CreatorProfile, User
 from pitchfinch.brands.models import Brand, BrandContact, BrandEvent
 from pitchfinch.brands.normalization import get_website_key, normalize_search_text
 from pitchfinch.clock import get_current_date
+from pitchfinch.pitches.models import Pitch
+from pitchfinch.sparks.models import Spark
+from pitchfinch.sparks.weeks import get_week_start
 
 
 async def insert_row(session, model, defaults, overrides):
@@ -66,3 +69,25 @@ async def create_event(session, brand, **overrides):
         "source_url": "https://dewleaf.example/news",
     }
     return await insert_row(session, BrandEvent, defaults, overrides)
+
+
+async def create_spark(session, event, **overrides):
+    defaults = {
+        "week_start": get_week_start(get_current_date()),
+        "brand_id": event.brand_id,
+        "event_id": event.id,
+        "why_now": "Launch content is booked early.",
+    }
+    return await insert_row(session, Spark, defaults, overrides)
+
+
+async def create_pitch(session, user, brand, **overrides):
+    defaults = {
+        "user_id": user.id,
+        "brand_id": brand.id,
+        "angle": "",
+        "tone": "friendly",
+        "subject": "A skin diary",
+        "body": "Hi team, can I send an outline?",
+    }
+    return await insert_row(session, Pitch, defaults, overrides)

@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 
 import httpx
+import jwt
 from google.auth.exceptions import GoogleAuthError
 from google.oauth2.id_token import verify_oauth2_token
 from pydantic import TypeAdapter, ValidationError
@@ -29,6 +30,14 @@ class CertificatesResponse:
     status: int = HTTPStatus.OK
 
 
+def check_token_format(id_token: str) -> None:
+    """Reject text that is not a JWT, which needs no request to Google."""
+    try:
+        jwt.get_unverified_header(id_token)
+    except (jwt.InvalidTokenError, RecursionError):
+        raise InvalidTokenError("The Google ID token is not a JWT.") from None
+
+
 class GoogleIdentityVerifier:
     def __init__(self, *, client_ids: list[str], http_client: httpx.AsyncClient) -> None:
         self._client_ids = client_ids
@@ -36,6 +45,7 @@ class GoogleIdentityVerifier:
         self._certificates: CertificatesResponse | None = None
 
     async def verify_id_token(self, id_token: str) -> str:
+        check_token_format(id_token)
         if self._certificates is None or self._certificates.expires_at <= get_current_time():
             self._certificates = await self._fetch_certificates()
         try:
