@@ -27,6 +27,7 @@ def parse_row(overrides):
         ("Email", "lea@", "Contact email “lea@” is incomplete or mistyped"),
         ("Active", "maybe", "Active “maybe” is not yes or no"),
         ("Open since", "soon", "Open since “soon” is not a date such as 2027-01-19"),
+        ("Open since", "46406", "Open since “46406” is a number; format the cell as a date"),
         ("Since", "0227-01-19", "Open since “0227-01-19” is too far in the past or the future"),
         (
             "Pro only until",

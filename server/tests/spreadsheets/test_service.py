@@ -4,17 +4,18 @@ from unittest.mock import AsyncMock, call
 import pytest
 
 from pitchfinch.brands.models import Brand, BrandEvent
-from pitchfinch.spreadsheets import storage
+from pitchfinch.spreadsheets import writing
 from pitchfinch.spreadsheets.columns import COLUMNS_BY_KIND
 from pitchfinch.spreadsheets.schemas import ImportKind
 from pitchfinch.spreadsheets.service import apply_import, plan_import, read_template
-from tests.spreadsheets.support import BRAND_HEADER, encode_lines, import_data, load_all
+from tests.spreadsheets.support import BRAND_HEADER, BRAND_ROW, encode_lines, import_data, load_all
+from tests.support.factories import create_brand
 
 
 @pytest.fixture
 async def plan(session, monkeypatch):
     """Three new brands, written in two batches."""
-    monkeypatch.setattr(storage, "BATCH_SIZE", 2)
+    monkeypatch.setattr(writing, "BATCH_SIZE", 2)
     data = encode_lines(BRAND_HEADER, *(f"{name},Tech,{name}.example" for name in "abc"))
     return await plan_import(session, kind=ImportKind.BRANDS, data=data)
 
@@ -57,6 +58,18 @@ async def test_concurrent_imports_store_each_event_once(session, session_factory
 
     assert sorted(result.counts["new"] for result in results) == [0, 2]
     assert len(await load_all(session, BrandEvent)) == 2
+
+
+async def test_an_edit_made_after_planning_is_taken_into_account(session):
+    brand = await create_brand(session, website="https://dewleaf.example")
+    data = encode_lines(BRAND_HEADER, BRAND_ROW)
+    plan = await plan_import(session, kind=ImportKind.BRANDS, data=data)
+    brand.category = "tech"
+    await session.commit()
+
+    result = await apply_import(session, plan=plan)
+
+    assert (plan.counts, result.counts) == ({"unchanged": 1}, {"updated": 1})
 
 
 async def test_the_templates_import_without_invalid_rows(session):

@@ -89,6 +89,14 @@ def test_a_formula_is_read_as_its_saved_result():
     assert read_rows(data) == [(1, ["a"])]
 
 
+def test_a_formula_without_a_saved_result_makes_the_row_invalid():
+    workbook = create_workbook([[*HEADER_CELLS, "Description"], [*BRAND_CELLS, "=A2"]])
+
+    [row] = parse_brands(encode_workbook(workbook)).rows
+
+    assert row.error == "Description holds the formula error #N/A"
+
+
 def test_date_time_and_boolean_cells_are_read():
     header = [*HEADER_CELLS, "Open since", "Pro only until", "Active"]
     row = [*BRAND_CELLS, date(2027, 2, 1), datetime.fromisoformat("2027-03-04 09:30"), False]

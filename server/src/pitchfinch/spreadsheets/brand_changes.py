@@ -142,9 +142,9 @@ def merge_contact(
 
 
 def add_group(changes: ChangeSet, group: BrandGroup) -> None:
-    brand = group.brand
-    if "name" in brand.values:
-        brand.values["search_name"] = normalize_search_text(brand.values["name"])
-    brand.add_to(changes, Brand)
+    changed_values = group.brand.changed_values
+    if "name" in changed_values:
+        changed_values["search_name"] = normalize_search_text(changed_values["name"])
+    group.brand.add_to(changes, Brand)
     for contact in group.contacts_by_email.values():
         contact.add_to(changes, BrandContact)

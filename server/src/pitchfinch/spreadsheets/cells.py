@@ -25,9 +25,9 @@ def unescape_formula(text: str) -> str:
 
 
 def clean_text(text: str) -> str:
-    """Remove padding and convert line endings to LF."""
+    """Remove padding, and convert line endings to LF and no-break spaces to spaces."""
     trimmed = text.strip().strip(ZERO_WIDTH_CHARACTERS).strip()
-    return trimmed.replace("\r\n", "\n").replace("\r", "\n")
+    return trimmed.replace("\r\n", "\n").replace("\r", "\n").replace("\u00a0", " ")
 
 
 def quote_text(text: str) -> str:

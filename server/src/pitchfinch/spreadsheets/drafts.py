@@ -23,6 +23,7 @@ class Draft:
     # Values for the fields that the file leaves out of a new row.
     defaults: FieldValues
     values: FieldValues = field(default_factory=dict)
+    changed_values: FieldValues = field(default_factory=dict)
     row_numbers_by_field: dict[str, int] = field(default_factory=dict)
 
     def find_conflict(self, values: FieldValues, identity: str) -> str | None:
@@ -35,25 +36,29 @@ class Draft:
 
     def merge(self, values: FieldValues, row_number: int) -> list[str]:
         """Take the `values` that no earlier row gave. Return the fields that this changes."""
-        added_fields = [name for name in values if name not in self.values]
-        for name in added_fields:
-            self.values[name] = values[name]
-            self.row_numbers_by_field[name] = row_number
-        return list(filter(self.is_changed, added_fields)) if self.stored else added_fields
-
-    def is_changed(self, name: str) -> bool:
-        stored_value = self.stored[name] if self.stored else None
-        # Text saved from a form may have CRLF line endings, which a cell never keeps.
-        if isinstance(stored_value, str):
-            stored_value = clean_text(stored_value)
-        return bool(stored_value != self.values[name])
+        changed_fields = []
+        for name, value in values.items():
+            if name not in self.values:
+                self.values[name] = value
+                self.row_numbers_by_field[name] = row_number
+                if self.stored is None or is_changed(self.stored[name], value):
+                    self.changed_values[name] = value
+                    changed_fields.append(name)
+        return changed_fields
 
     def add_to(self, changes: ChangeSet, model: type[Base]) -> None:
         """An update holds only changed fields, so that a concurrent edit of another is kept."""
         if self.stored is None:
-            changes.inserts[model].append({"id": self.id, **self.defaults, **self.values})
-        elif updated_values := select_values(self.values, filter(self.is_changed, self.values)):
-            changes.updates[model].append({"id": self.id, **updated_values})
+            changes.inserts[model].append({"id": self.id, **self.defaults, **self.changed_values})
+        elif self.changed_values:
+            changes.updates[model].append({"id": self.id, **self.changed_values})
+
+
+def is_changed(stored_value: object, value: object) -> bool:
+    if stored_value == value:
+        return False
+    # Text saved from a form may have CRLF or no-break spaces, which a cell never keeps.
+    return not isinstance(stored_value, str) or clean_text(stored_value) != value
 
 
 def create_draft(stored: FieldValues | None, defaults: FieldValues) -> Draft:

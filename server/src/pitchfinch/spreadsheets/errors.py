@@ -1,6 +1,7 @@
 """Curators read these messages as they are, on the import page and in the CLI."""
 
 from pitchfinch.errors import DomainError
+from pitchfinch.spreadsheets.limits import MAX_COLUMN_COUNT
 
 
 class UnreadableFileError(DomainError):
@@ -8,6 +9,11 @@ class UnreadableFileError(DomainError):
 
     status_code = 422
     code = "unreadable_file"
+
+
+class ColumnLimitError(UnreadableFileError):
+    def __init__(self) -> None:
+        super().__init__(f"The file has more than {MAX_COLUMN_COUNT} columns.")
 
 
 class AmbiguousDateOrderError(DomainError):

@@ -106,7 +106,10 @@ def merge_repeated_row(row: ParsedRow, values: FieldValues, draft: Draft) -> Pla
 
 
 def pop_nearest_event(events: list[FieldValues], event_date: date) -> FieldValues | None:
-    nearest = min(events, key=lambda event: abs(event["event_date"] - event_date), default=None)
+    # The id breaks ties, so that a repeated import matches the same event.
+    nearest = min(
+        events, key=lambda event: (abs(event["event_date"] - event_date), event["id"]), default=None
+    )
     if nearest is None or abs(nearest["event_date"] - event_date) > SAME_EVENT_INTERVAL:
         return None
     events.remove(nearest)

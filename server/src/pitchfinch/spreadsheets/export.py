@@ -2,6 +2,7 @@ import csv
 import io
 from collections import defaultdict
 from datetime import datetime, time
+from operator import itemgetter
 
 from pitchfinch.categories import Category
 from pitchfinch.spreadsheets.cells import escape_formula
@@ -11,12 +12,12 @@ from pitchfinch.spreadsheets.schemas import DirectorySnapshot
 
 def format_brands_csv(directory: DirectorySnapshot) -> bytes:
     contacts_by_brand_id = defaultdict(list)
-    for contact in directory.contacts:
+    for contact in sorted(directory.contacts, key=itemgetter("contact_email")):
         contacts_by_brand_id[contact["brand_id"]].append(contact)
     output = io.StringIO()
     writer = csv.writer(output)
     writer.writerow(column.label for column in BRAND_COLUMNS)
-    for brand in directory.brands:
+    for brand in sorted(directory.brands, key=itemgetter("search_name", "website_key")):
         for contact in contacts_by_brand_id.get(brand["id"], [{}]):
             values = brand | contact
             writer.writerow(format_cell(values.get(column.field)) for column in BRAND_COLUMNS)

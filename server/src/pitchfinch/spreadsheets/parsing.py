@@ -1,5 +1,6 @@
 """Turns a file into validated rows, without access to the database."""
 
+from datetime import datetime
 from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
@@ -82,13 +83,19 @@ def convert_cells(row: TableRow, date_orders: DateOrdersByField) -> FieldValues:
         if text in FORMULA_ERRORS:
             raise ValueError(f"{LABELS_BY_FIELD[field]} holds the formula error {text}")
         if field in date_orders:
-            values[field] = parse_time(text, date_orders[field])
-            if values[field] is None:
-                label = LABELS_BY_FIELD[field]
-                raise ValueError(f"{label} {quote_text(text)} is not a date such as 2027-01-19")
+            values[field] = convert_date_cell(LABELS_BY_FIELD[field], text, date_orders[field])
         else:
             values[field] = unescape_formula(text)
     return values
+
+
+def convert_date_cell(label: str, text: str, order: DateOrder | None) -> datetime:
+    if time := parse_time(text, order):
+        return time
+    # A serial number stands for two dates, four years apart, depending on the workbook.
+    if text.isdigit():
+        raise ValueError(f"{label} {quote_text(text)} is a number; format the cell as a date")
+    raise ValueError(f"{label} {quote_text(text)} is not a date such as 2027-01-19")
 
 
 def format_display_value(field: str, cells: dict[str, str], values: FieldValues) -> str:

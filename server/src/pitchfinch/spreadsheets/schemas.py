@@ -90,7 +90,7 @@ class ImportPlan:
 
     source: ParsedFile
     pro_only_days: int | None
-    directory: DirectorySnapshot
+    directory_checksum: int
     changes: ChangeSet
 
     @cached_property

@@ -5,19 +5,19 @@ from importlib.resources import files
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pitchfinch.spreadsheets import storage
 from pitchfinch.spreadsheets.brand_changes import compute_brand_changes
+from pitchfinch.spreadsheets.directory import compute_directory_checksum, load_directory
 from pitchfinch.spreadsheets.event_changes import compute_event_changes
 from pitchfinch.spreadsheets.export import format_brands_csv
 from pitchfinch.spreadsheets.parsing import parse_file
 from pitchfinch.spreadsheets.schemas import (
     DateOrder,
-    DirectorySnapshot,
     ImportKind,
     ImportPlan,
     ParsedFile,
     ProgressCallback,
 )
+from pitchfinch.spreadsheets.writing import acquire_import_lock, write_changes
 
 
 async def plan_import(
@@ -35,8 +35,7 @@ async def plan_import(
     `AmbiguousDateOrderError`.
     """
     source = await asyncio.to_thread(parse_file, data, kind, date_order)
-    directory = await storage.load_directory(session, kind=kind)
-    return await asyncio.to_thread(build_plan, source, directory, pro_only_days)
+    return await build_plan(session, source=source, pro_only_days=pro_only_days)
 
 
 async def apply_import(
@@ -47,17 +46,16 @@ async def apply_import(
     Other imports wait for this transaction. If the directory has changed since `plan` was made,
     the rows are compared with it again.
     """
-    await storage.acquire_import_lock(session)
-    directory = await storage.load_directory(session, kind=plan.kind)
-    if directory != plan.directory:
-        plan = await asyncio.to_thread(build_plan, plan.source, directory, plan.pro_only_days)
-    await storage.write_changes(session, changes=plan.changes, report_progress=report_progress)
+    await acquire_import_lock(session)
+    if await compute_directory_checksum(session, kind=plan.kind) != plan.directory_checksum:
+        plan = await build_plan(session, source=plan.source, pro_only_days=plan.pro_only_days)
+    await write_changes(session, changes=plan.changes, report_progress=report_progress)
     return plan
 
 
 async def export_brands(session: AsyncSession) -> bytes:
     """Return the directory as UTF-8 CSV in the import's columns, with one row per contact."""
-    directory = await storage.load_directory(session, kind=ImportKind.BRANDS)
+    directory = await load_directory(session, kind=ImportKind.BRANDS)
     return await asyncio.to_thread(format_brands_csv, directory)
 
 
@@ -66,11 +64,16 @@ def read_template(kind: ImportKind) -> bytes:
     return (files("pitchfinch.spreadsheets") / "templates" / f"{kind}.csv").read_bytes()
 
 
-def build_plan(
-    source: ParsedFile, directory: DirectorySnapshot, pro_only_days: int | None
+async def build_plan(
+    session: AsyncSession, *, source: ParsedFile, pro_only_days: int | None
 ) -> ImportPlan:
+    # The checksum comes first, so that an edit between the two queries invalidates the plan.
+    checksum = await compute_directory_checksum(session, kind=source.kind)
+    directory = await load_directory(session, kind=source.kind)
     if source.kind is ImportKind.BRANDS:
-        changes = compute_brand_changes(source.rows, directory, pro_only_days)
+        changes = await asyncio.to_thread(
+            compute_brand_changes, source.rows, directory, pro_only_days
+        )
     else:
-        changes = compute_event_changes(source.rows, directory)
-    return ImportPlan(source, pro_only_days, directory, changes)
+        changes = await asyncio.to_thread(compute_event_changes, source.rows, directory)
+    return ImportPlan(source, pro_only_days, checksum, changes)

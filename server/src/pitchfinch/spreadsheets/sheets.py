@@ -10,10 +10,16 @@ from zipfile import ZipFile
 import charset_normalizer
 
 from pitchfinch.spreadsheets.cells import NumberedRow, clean_text
-from pitchfinch.spreadsheets.errors import UnreadableFileError
-from pitchfinch.spreadsheets.limits import MAX_FILE_BYTES, MAX_UNPACKED_BYTES, MEGABYTE
+from pitchfinch.spreadsheets.errors import ColumnLimitError, UnreadableFileError
+from pitchfinch.spreadsheets.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_FILE_BYTES,
+    MAX_UNPACKED_BYTES,
+    MEGABYTE,
+)
 from pitchfinch.spreadsheets.workbook import WorkbookReader
 
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t"
 ZIP_SIGNATURE = b"PK\x03\x04"
 UNSUPPORTED_FORMATS_BY_SIGNATURE = {
@@ -41,7 +47,9 @@ def read_sheets(data: bytes) -> list[Sheet]:
 
 
 def read_text_file(data: bytes) -> list[Sheet]:
-    match = charset_normalizer.from_bytes(data, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    matches = charset_normalizer.from_bytes(data, cp_isolation=ENCODINGS)
+    # `matches.best()` reads a short UTF-8 file that contains "€5" as Windows-1252.
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None:
         raise UnreadableFileError(
             f"The file is not text in UTF-8, UTF-16 or Windows-1252. {FORMAT_ADVICE}"
@@ -57,7 +65,9 @@ def read_delimited_rows(text: str, delimiter: str) -> Iterator[NumberedRow]:
     row_number = 0
     try:
         for row_number, row in enumerate(reader, start=1):
-            cells = list(map(clean_text, row))
+            if any(row[MAX_COLUMN_COUNT:]):
+                raise ColumnLimitError
+            cells = list(map(clean_text, row[:MAX_COLUMN_COUNT]))
             if any(cells):
                 yield row_number, cells
     except csv.Error as error:

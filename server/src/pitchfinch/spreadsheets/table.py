@@ -1,7 +1,6 @@
 """Finds the header in a file and reads the rows below it by field."""
 
-from collections.abc import Sequence
-from contextlib import suppress
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
 
@@ -34,6 +33,7 @@ class HeaderCandidate:
     sheet: Sheet
     cells: list[str]
     missing_columns: list[Column]
+    error: UnreadableFileError | None = None
 
 
 def read_table(data: bytes, columns: Sequence[Column]) -> Table:
@@ -59,7 +59,7 @@ def find_header(sheets: list[Sheet], columns: Sequence[Column]) -> HeaderCandida
     best = min(candidates, key=lambda candidate: len(candidate.missing_columns))
     if best.missing_columns:
         labels = " or ".join(f"“{column.label}”" for column in best.missing_columns)
-        raise UnreadableFileError(
+        raise best.error or UnreadableFileError(
             f"The file has no {labels} column. Compare its header row with the template."
         )
     names = [item.sheet.worksheet_name for item in candidates if not item.missing_columns]
@@ -71,17 +71,17 @@ def find_header(sheets: list[Sheet], columns: Sequence[Column]) -> HeaderCandida
     return best
 
 
-def scan_headers(sheet: Sheet, columns: Sequence[Column]) -> list[HeaderCandidate]:
+def scan_headers(sheet: Sheet, columns: Sequence[Column]) -> Iterator[HeaderCandidate]:
     """Consume the rows of `sheet` up to the first that names every required column."""
-    candidates = []
-    # Quoted cells are malformed under the wrong delimiter, which only rules out that `sheet`.
-    ignored_errors = () if sheet.worksheet_name else (UnreadableFileError,)
-    with suppress(*ignored_errors):
+    try:
         for _, cells in islice(sheet.rows, HEADER_SEARCH_ROW_COUNT):
-            candidates.append(HeaderCandidate(sheet, cells, find_missing_columns(columns, cells)))
-            if not candidates[-1].missing_columns:
-                break
-    return candidates
+            missing_columns = find_missing_columns(columns, cells)
+            yield HeaderCandidate(sheet, cells, missing_columns)
+            if not missing_columns:
+                return
+    except UnreadableFileError as error:
+        # Quoted cells are malformed under the wrong delimiter, so another `sheet` may still fit.
+        yield HeaderCandidate(sheet, [], find_missing_columns(columns, []), error)
 
 
 def read_body(header: HeaderCandidate) -> list[NumberedRow]:

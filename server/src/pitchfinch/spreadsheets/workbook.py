@@ -1,6 +1,6 @@
 """Streams the cell text of an XLSX workbook.
 
-openpyxl's reader builds objects for every cell and string, and takes four times as long.
+openpyxl's reader builds objects for every cell and string, which is too slow for large imports.
 """
 
 import posixpath
@@ -17,7 +17,7 @@ from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH, from_excel
 from openpyxl.utils.escape import unescape
 
 from pitchfinch.spreadsheets.cells import NumberedRow, clean_text
-from pitchfinch.spreadsheets.errors import UnreadableFileError
+from pitchfinch.spreadsheets.errors import ColumnLimitError
 from pitchfinch.spreadsheets.limits import MAX_COLUMN_COUNT
 
 WORKBOOK_PATH = "xl/workbook.xml"
@@ -68,7 +68,7 @@ class WorkbookReader:
             column_number = column_index_from_string(letters) if letters else column_number + 1
             if text := self.format_cell(cell, cell.findtext(value_tag)):
                 if column_number > MAX_COLUMN_COUNT:
-                    raise UnreadableFileError(f"The file has more than {MAX_COLUMN_COUNT} columns.")
+                    raise ColumnLimitError
                 cells += [""] * (column_number - len(cells))
                 cells[column_number - 1] = text
         return cells
@@ -78,7 +78,9 @@ class WorkbookReader:
         if cell_type == "inlineStr":
             return read_string(cell[-1]) if len(cell) else ""
         if not value:
-            return ""
+            # A script can save a formula without its result, which must not pass as empty.
+            has_formula = len(cell) > 0 and cell[0].tag.endswith("}f")
+            return "#N/A" if has_formula and cell_type != "str" else ""
         if cell_type == "s":
             return self.shared_strings[int(value)]
         if cell_type == "b":

@@ -1,32 +1,13 @@
-"""Bulk reads and writes of the directory, as plain values without ORM instances."""
+"""Writes a `ChangeSet` in batches."""
 
 from collections import defaultdict
 from collections.abc import Iterator
-from typing import Any
 
-from sqlalchemy import (
-    ARRAY,
-    Executable,
-    Select,
-    TableValuedAlias,
-    func,
-    insert,
-    literal,
-    select,
-    update,
-)
+from sqlalchemy import ARRAY, Executable, TableValuedAlias, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pitchfinch.brands.models import Brand, BrandContact, BrandEvent
-from pitchfinch.brands.service import select_directory_brands
 from pitchfinch.database import Base
-from pitchfinch.spreadsheets.schemas import (
-    ChangeSet,
-    DirectorySnapshot,
-    FieldValues,
-    ImportKind,
-    ProgressCallback,
-)
+from pitchfinch.spreadsheets.schemas import ChangeSet, FieldValues, ProgressCallback
 
 BATCH_SIZE = 1000
 
@@ -34,51 +15,6 @@ BATCH_SIZE = 1000
 async def acquire_import_lock(session: AsyncSession) -> None:
     """Wait for other imports. PostgreSQL releases the lock when the transaction ends."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("spreadsheet_import"))))
-
-
-async def load_directory(session: AsyncSession, *, kind: ImportKind) -> DirectorySnapshot:
-    brands = await load_brands(session)
-    if kind is ImportKind.BRANDS:
-        return DirectorySnapshot(brands, contacts=await load_contacts(session))
-    return DirectorySnapshot(brands, events=await load_events(session))
-
-
-async def load_brands(session: AsyncSession) -> list[FieldValues]:
-    statement = select_directory_brands().with_only_columns(*Brand.__table__.columns)
-    return await fetch_values(session, statement.order_by(Brand.search_name, Brand.website_key))
-
-
-async def load_contacts(session: AsyncSession) -> list[FieldValues]:
-    statement = (
-        select_directory_brands()
-        .join(BrandContact)
-        .with_only_columns(
-            BrandContact.id,
-            BrandContact.brand_id,
-            BrandContact.name.label("contact_name"),
-            BrandContact.role.label("contact_role"),
-            BrandContact.email.label("contact_email"),
-        )
-    )
-    return await fetch_values(
-        session, statement.order_by(BrandContact.brand_id, BrandContact.email)
-    )
-
-
-async def load_events(session: AsyncSession) -> list[FieldValues]:
-    statement = select_directory_brands().join(BrandEvent)
-    columns = BrandEvent.__table__.columns
-    return await fetch_values(
-        session, statement.with_only_columns(*columns).order_by(BrandEvent.id)
-    )
-
-
-async def fetch_values(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]]
-) -> list[FieldValues]:
-    result = await session.execute(statement)
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 async def write_changes(
@@ -124,6 +60,7 @@ def build_source_table(model: type[Base], rows: list[FieldValues]) -> TableValue
     """Pass `rows` as one array per column, so that a batch is a single statement."""
     arrays = {}
     for field in rows[0]:
+        # The prefix tells a contact's fields from its brand's within one spreadsheet row.
         column = model.__table__.columns[field.removeprefix("contact_")]
         arrays[column.name] = literal([row[field] for row in rows], ARRAY(column.type))
     return func.unnest(*arrays.values()).table_valued(*arrays).render_derived()
