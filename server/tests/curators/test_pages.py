@@ -9,12 +9,12 @@ from tests.support.factories import create_brand, create_contact, create_event
 
 ROW_COUNT = 55
 
-# Contacts ascend by a key that spans two tables. Events descend.
+# Contacts ascend by email. Events descend by date, which is the same for all of them.
 pytestmark = pytest.mark.parametrize("list_rows", [list_contacts, list_events])
 
 
 @pytest.fixture(autouse=True)
-async def rows_with_equal_sort_values(session):
+async def create_rows(session):
     brand = await create_brand(session)
     for number in range(ROW_COUNT):
         await create_contact(session, brand, email=f"{number}@dewleaf.example")

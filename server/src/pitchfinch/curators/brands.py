@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import UTC, datetime, time
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,6 +42,11 @@ def build_status_condition(status: BrandStatus) -> ColumnElement[bool]:
     if status is BrandStatus.PRO_ONLY:
         return Brand.is_active & (Brand.pro_only_until > get_current_time())
     return Brand.is_active == (status is BrandStatus.ACTIVE)
+
+
+def select_matching_brand_ids(search_text: str) -> Select[UUID]:
+    """As a subquery, the name search uses its index even inside an OR with another table."""
+    return select(Brand.id).where(build_name_search_condition(search_text)).correlate(None)
 
 
 async def count_active_brands(session: AsyncSession) -> Counter[Category]:

@@ -8,7 +8,8 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.brands.models import Brand, BrandContact
-from pitchfinch.brands.service import build_name_search_condition, select_directory_brands
+from pitchfinch.brands.service import select_directory_brands
+from pitchfinch.curators.brands import select_matching_brand_ids
 from pitchfinch.curators.errors import InvalidFieldsError
 from pitchfinch.curators.pages import Page, fetch_page
 from pitchfinch.curators.schemas import ContactFields, ListQuery
@@ -25,11 +26,11 @@ async def list_contacts(session: AsyncSession, *, query: ListQuery) -> Page:
     statement = select_contacts()
     if query.q:
         statement = statement.where(
-            build_name_search_condition(query.q)
+            BrandContact.brand_id.in_(select_matching_brand_ids(query.q))
             | BrandContact.name.icontains(query.q, autoescape=True)
             | BrandContact.email.contains(query.q.lower(), autoescape=True)
         )
-    sort_columns = (Brand.search_name, BrandContact.email, BrandContact.id)
+    sort_columns = (BrandContact.email, BrandContact.id)
     return await fetch_page(session, statement=statement, sort_columns=sort_columns, query=query)
 
 

@@ -7,8 +7,9 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.brands.models import Brand, BrandEvent
-from pitchfinch.brands.service import build_name_search_condition, select_directory_brands
+from pitchfinch.brands.service import select_directory_brands
 from pitchfinch.clock import get_current_date
+from pitchfinch.curators.brands import select_matching_brand_ids
 from pitchfinch.curators.pages import Page, fetch_page
 from pitchfinch.curators.schemas import EventFields, EventPeriod, EventQuery
 from pitchfinch.errors import NotFoundError
@@ -23,7 +24,7 @@ async def list_events(session: AsyncSession, *, query: EventQuery) -> Page:
     statement = select_events()
     if query.q:
         statement = statement.where(
-            build_name_search_condition(query.q)
+            BrandEvent.brand_id.in_(select_matching_brand_ids(query.q))
             | BrandEvent.headline.icontains(query.q, autoescape=True)
         )
     if query.type:

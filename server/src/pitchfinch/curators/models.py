@@ -1,10 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from pitchfinch.brands.models import BrandContact
 from pitchfinch.database import Base, CreationTime, UuidPrimaryKey
+
+# Only the curators' contact list sorts by email.
+Index(None, BrandContact.email)
 
 
 class Curator(Base):

@@ -69,9 +69,6 @@ def order_from_anchor(
     order = [column.desc() if is_descending else column for column in sort_columns]
     if anchor is None:
         return statement.order_by(*order)
-    # The bound on the first column lets PostgreSQL use its index when the key spans two tables.
-    if is_descending:
-        bounds = (tuple_(*sort_columns) < anchor, sort_columns[0] <= anchor[0])
-    else:
-        bounds = (tuple_(*sort_columns) > anchor, sort_columns[0] >= anchor[0])
-    return statement.where(*bounds).order_by(*order)
+    sort_key = tuple_(*sort_columns)
+    bound = sort_key < anchor if is_descending else sort_key > anchor
+    return statement.where(bound).order_by(*order)

@@ -8,6 +8,7 @@ down_revision = "0003"
 
 
 def upgrade() -> None:
+    op.create_index("ix_brand_contacts_email", "brand_contacts", ["email"])
     op.create_table(
         "curators",
         sa.Column("id", sa.Uuid(), primary_key=True),
@@ -45,3 +46,4 @@ def downgrade() -> None:
     op.drop_table("login_attempts")
     op.drop_table("curator_logins")
     op.drop_table("curators")
+    op.drop_index("ix_brand_contacts_email", table_name="brand_contacts")
