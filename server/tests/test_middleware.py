@@ -55,6 +55,12 @@ async def test_chunked_body_over_the_limit_is_refused(client):
     assert get_error(await put_profile(client, stream_chunks())) == (413, "body_too_large")
 
 
+async def test_body_limit_does_not_apply_to_the_curator_pages(anonymous_client):
+    response = await anonymous_client.post("/admin/login", data={"email": "x" * MAX_BODY_BYTES})
+
+    assert response.status_code == 403
+
+
 async def test_unexpected_exception_is_a_json_500_and_refunds(client, brand, stub_ai):
     stub_ai.queued_replies.append(RuntimeError("internal detail"))
 

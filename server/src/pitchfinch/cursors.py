@@ -13,6 +13,7 @@ PAGE_SIZE = 30
 class InvalidCursorError(DomainError):
     status_code = 422
     code = "invalid_cursor"
+    field_name = "cursor"
 
 
 class Cursor(BaseModel):

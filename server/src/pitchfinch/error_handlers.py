@@ -24,6 +24,8 @@ def render_domain_error(error: DomainError) -> JSONResponse:
     if error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
         logger.warning("%s: %s", error.code, error)
     body = ErrorResponse(code=error.code, message=str(error))
+    if error.status_code == HTTPStatus.UNPROCESSABLE_ENTITY:
+        body.field_errors = {error.field_name: str(error)} if error.field_name else {}
     return create_error_response(error.status_code, body)
 
 

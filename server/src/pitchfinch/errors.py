@@ -8,6 +8,8 @@ class DomainError(Exception):
 
     status_code: ClassVar[int]
     code: ClassVar[str]
+    # For a 422, the key under which `fieldErrors` repeats the message.
+    field_name: ClassVar[str | None] = None
 
 
 class NotFoundError(DomainError):

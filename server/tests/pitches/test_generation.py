@@ -37,6 +37,7 @@ async def test_generation_requires_a_niche(app, session, brand):
     response = await generate_pitch(create_client(app, user), brand)
 
     assert get_error(response) == (422, "niche_required")
+    assert list(response.json()["fieldErrors"]) == ["niches"]
 
 
 async def test_free_text_alone_counts_as_a_niche(app, session, brand):
