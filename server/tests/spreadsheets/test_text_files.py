@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 
 from pitchfinch.errors import DomainError
 from pitchfinch.spreadsheets.errors import UnreadableFileError
-from pitchfinch.spreadsheets.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
+from pitchfinch.spreadsheets.limits import MAX_FILE_BYTES, MAX_ROW_COUNT, MAX_ROW_NUMBER
 from tests.spreadsheets.support import (
     BRAND_HEADER,
     BRAND_ROW,
@@ -127,6 +127,11 @@ def test_an_unreadable_file_is_refused_with_its_cause(data, expected_message):
 def test_a_file_past_the_size_limit_is_refused():
     with pytest.raises(UnreadableFileError, match="larger than 20 MB"):
         parse_brands(b"a" * (MAX_FILE_BYTES + 1))
+
+
+def test_more_empty_rows_than_a_spreadsheet_holds_are_refused():
+    with pytest.raises(UnreadableFileError, match="more than 50,000 rows"):
+        parse_brands(encode_lines(BRAND_HEADER, BRAND_ROW) + b"\n" * MAX_ROW_NUMBER)
 
 
 def test_a_file_past_the_row_limit_is_refused():

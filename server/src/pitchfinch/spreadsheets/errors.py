@@ -1,7 +1,7 @@
 """Curators read these messages as they are, on the import page and in the CLI."""
 
 from pitchfinch.errors import DomainError
-from pitchfinch.spreadsheets.limits import MAX_COLUMN_COUNT
+from pitchfinch.spreadsheets.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
 
 
 class UnreadableFileError(DomainError):
@@ -9,6 +9,13 @@ class UnreadableFileError(DomainError):
 
     status_code = 422
     code = "unreadable_file"
+
+
+class RowLimitError(UnreadableFileError):
+    def __init__(self) -> None:
+        super().__init__(
+            f"The file has more than {MAX_ROW_COUNT:,} rows. Split it into smaller files."
+        )
 
 
 class ColumnLimitError(UnreadableFileError):

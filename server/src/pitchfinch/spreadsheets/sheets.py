@@ -10,10 +10,11 @@ from zipfile import ZipFile
 import charset_normalizer
 
 from pitchfinch.spreadsheets.cells import NumberedRow, clean_text
-from pitchfinch.spreadsheets.errors import ColumnLimitError, UnreadableFileError
+from pitchfinch.spreadsheets.errors import ColumnLimitError, RowLimitError, UnreadableFileError
 from pitchfinch.spreadsheets.limits import (
     MAX_COLUMN_COUNT,
     MAX_FILE_BYTES,
+    MAX_ROW_NUMBER,
     MAX_UNPACKED_BYTES,
     MEGABYTE,
 )
@@ -65,6 +66,10 @@ def read_delimited_rows(text: str, delimiter: str) -> Iterator[NumberedRow]:
     row_number = 0
     try:
         for row_number, row in enumerate(reader, start=1):
+            if row_number > MAX_ROW_NUMBER:
+                raise RowLimitError
+            if not any(row):
+                continue
             if any(row[MAX_COLUMN_COUNT:]):
                 raise ColumnLimitError
             cells = list(map(clean_text, row[:MAX_COLUMN_COUNT]))

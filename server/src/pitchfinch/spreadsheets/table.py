@@ -6,7 +6,7 @@ from itertools import islice
 
 from pitchfinch.spreadsheets.cells import NumberedRow
 from pitchfinch.spreadsheets.columns import Column, find_missing_columns, map_fields_to_indexes
-from pitchfinch.spreadsheets.errors import UnreadableFileError
+from pitchfinch.spreadsheets.errors import RowLimitError, UnreadableFileError
 from pitchfinch.spreadsheets.limits import MAX_ROW_COUNT
 from pitchfinch.spreadsheets.sheets import Sheet, read_sheets
 
@@ -89,9 +89,7 @@ def read_body(header: HeaderCandidate) -> list[NumberedRow]:
     rows = (row for row in header.sheet.rows if row[1] != header.cells)
     body = list(islice(rows, MAX_ROW_COUNT + 1))
     if len(body) > MAX_ROW_COUNT:
-        raise UnreadableFileError(
-            f"The file has more than {MAX_ROW_COUNT:,} rows. Split it into smaller files."
-        )
+        raise RowLimitError
     if not body:
         raise UnreadableFileError("The file has no rows below its header.")
     return body
