@@ -1,0 +1,18 @@
+export const auth = {
+  headline: 'Pitch the right brand at the right moment',
+  valueStatement:
+    'Fresh ideas every Monday, a personal email in seconds, and every deal in one place.',
+  signIn: 'Continue with Google',
+  consent: 'By continuing you accept the terms and privacy policy.',
+  errorTitle: 'Couldn’t sign you in',
+  errorMessage: 'Google didn’t confirm your account.',
+  expiredTitle: 'Please sign in again',
+  expiredMessage: 'Any unsent changes are safe on this phone.',
+  illustration: {
+    sparkTitle: 'A launch in eight days',
+    sparkSubtitle: 'A reason to write this week',
+    pitchSubject: 'Collab idea for your launch',
+    winTitle: 'Deal won',
+    winSubtitle: 'Share the news',
+  },
+} as const;

@@ -1,0 +1,23 @@
+export const sparks = {
+  title: 'Sparks',
+  thisWeek: 'This week',
+  weekOf: 'Week of {{date}}',
+  ideaCount_one: '{{count}} idea',
+  ideaCount_other: '{{count}} ideas',
+  whyNow: 'Why now',
+  saveBrand: 'Save brand',
+  pitch: 'Pitch',
+  pitchBrand: 'Pitch {{brandName}}',
+  lockedTitle: 'A new {{category}} brand',
+  lockedSubtitle: '{{eventType}} · Opens to all {{date}}',
+  earlierWeeks: 'Earlier weeks',
+  emptyTitle: 'This week’s ideas arrive Monday.',
+  emptyMessage: 'Until then, find a brand you already love.',
+  emptyWeekTitle: 'No ideas from this week',
+  emptyWeekMessage: 'The directory always has brands to write to.',
+  reminder: {
+    title: 'Your Sparks are here',
+    body: 'See which brands have a reason to hear from you this week.',
+    channelName: 'Weekly Sparks',
+  },
+} as const;

@@ -1,0 +1,15 @@
+export const win = {
+  title: 'Share your win',
+  offerTitle: 'Deal won!',
+  offerMessage: 'Tell your audience you’re working with {{brandName}}.',
+  cardLabel: 'New partnership',
+  imageLabel: 'Win graphic: {{creatorName}} and {{brandName}}',
+  theme: 'Color theme',
+  themes: { light: 'Light', dark: 'Dark', brand: 'Brand' },
+  caption: 'Caption (optional)',
+  captionPlaceholder: 'What you’re making together',
+  share: 'Share',
+  saved: 'Saved to your photos',
+  photosDenied: 'Pitchfinch can’t add to your photos. Share still works.',
+  exportError: 'Couldn’t export the image. Try again.',
+} as const;

@@ -1,0 +1,65 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { type ApiClient, createApiClient } from '@/src/api/client';
+import { checkHealth } from '@/src/api/health-api';
+import type { Services } from '@/src/services/interfaces';
+import type { AppStores } from '@/src/stores/app-stores';
+import { selectIsOnline } from '@/src/stores/connection-store';
+
+const PROBE_INTERVAL_MS = 4_000;
+
+/** Creates a client whose requests update the connection state and the server clock. */
+export function createMonitoredApiClient(
+  services: Services,
+  { auth, connection, serverClock }: AppStores,
+  token?: string,
+): ApiClient {
+  return createApiClient({
+    baseUrl: services.apiUrl,
+    getToken: () => token,
+    onUnauthorized() {
+      // A late response to an earlier session must not end the current one.
+      const { credentials, signOut } = auth.getState();
+      if (credentials && credentials.token === token) void signOut({ hasExpired: true });
+    },
+    onServerResponse(serverTimeMs) {
+      serverClock.recordServerTime(serverTimeMs);
+      connection.setState({ hasNetwork: true, isServerReachable: true });
+    },
+    onConnectionError: () => connection.setState({ isServerReachable: false }),
+  });
+}
+
+/** Tracks the network, probes an unreachable server, and informs TanStack Query of both. */
+export function startConnectionMonitor(services: Services, stores: AppStores): () => void {
+  const { connection } = stores;
+  const api = createMonitoredApiClient(services, stores);
+
+  function probeServer(): void {
+    const { hasNetwork, isServerReachable } = connection.getState();
+    // The client records the outcome in `connection`.
+    if (hasNetwork && !isServerReachable) checkHealth(api).catch(() => {});
+  }
+
+  onlineManager.setOnline(selectIsOnline(connection.getState()));
+  const unsubscribeFromConnection = connection.subscribe((state) =>
+    onlineManager.setOnline(selectIsOnline(state)),
+  );
+  const unsubscribeFromNetwork = services.connectivity.subscribeToNetwork((hasNetwork) => {
+    connection.setState({ hasNetwork });
+    probeServer();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    focusManager.setFocused(status === 'active');
+    if (status === 'active') probeServer();
+  });
+  const probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
+
+  return () => {
+    clearInterval(probeTimer);
+    appStateSubscription.remove();
+    unsubscribeFromNetwork();
+    unsubscribeFromConnection();
+  };
+}
