@@ -1,0 +1,1 @@
+export { SparksScreen as default } from '@/components/sparks/SparksScreen';

@@ -1,0 +1,1 @@
+export { BrandPickerSheet as default } from '@/components/brands/BrandPickerSheet';

@@ -1,0 +1,1 @@
+export { PitchHistoryScreen as default } from '@/components/pitch/PitchHistoryScreen';

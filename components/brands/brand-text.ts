@@ -1,0 +1,10 @@
+import type { BrandSummary } from '@/src/api/types';
+import { i18n } from '@/src/i18n';
+import { formatMonth } from '@/src/lib/date-formatting';
+
+export function formatBrandSubtitle(brand: BrandSummary): string {
+  const category = i18n.t(`common.categories.${brand.category}`);
+  return brand.isCustom
+    ? i18n.t('brands.customSubtitle', { category })
+    : i18n.t('brands.subtitle', { category, month: formatMonth(brand.openSince) });
+}

@@ -1,0 +1,49 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { Logo } from '@/components/ui/Logo';
+import { RouteSheet } from '@/components/ui/RouteSheet';
+import { Text } from '@/components/ui/Text';
+import { SCREEN_PADDING, SPACING } from '@/constants/tokens';
+import { navigateBack } from '@/src/hooks/navigation';
+import { useIsPro } from '@/src/hooks/use-entitlement';
+
+import { BenefitList } from './BenefitList';
+import { PurchasePanel } from './PurchasePanel';
+
+export function PaywallSheet(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isPro = useIsPro();
+  return (
+    <RouteSheet>
+      <BottomSheetScrollView
+        contentContainerStyle={{
+          paddingHorizontal: SCREEN_PADDING,
+          paddingBottom: insets.bottom + SPACING.xxl,
+          gap: SPACING.lg,
+        }}
+      >
+        <Row isSpread style={{ marginRight: -SPACING.md }}>
+          <Logo size={52} />
+          <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
+        </Row>
+        <Column>
+          <Text variant="label" color="gold">
+            {t('paywall.name')}
+          </Text>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+            {isPro ? t('paywall.successTitle') : t('paywall.title')}
+          </Text>
+        </Column>
+        <BenefitList />
+        {isPro ? <Button label={t('common.continue')} onPress={navigateBack} /> : <PurchasePanel />}
+      </BottomSheetScrollView>
+    </RouteSheet>
+  );
+}

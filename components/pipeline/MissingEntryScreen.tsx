@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FallbackScreen } from '@/components/ui/FallbackScreen';
+import { MessageCard } from '@/components/ui/MessageCard';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { navigateBack } from '@/src/hooks/navigation';
+import { usePipelineQuery } from '@/src/hooks/use-pipeline';
+
+import { EntryListSkeleton } from './EntryListSkeleton';
+
+/** Shown while the pipeline loads, or when it has no entry for the requested brand. */
+export function MissingEntryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePipelineQuery();
+  return (
+    <FallbackScreen>
+      {query.data ? (
+        <MessageCard
+          icon="layers-outline"
+          tint="slate"
+          title={t('pipeline.missingTitle')}
+          message={t('pipeline.missingMessage')}
+        >
+          <Button label={t('common.goBack')} onPress={navigateBack} />
+        </MessageCard>
+      ) : (
+        <QueryFallback query={query} skeleton={<EntryListSkeleton />} />
+      )}
+    </FallbackScreen>
+  );
+}

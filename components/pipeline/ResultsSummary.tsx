@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import type { PipelineEntry } from '@/src/api/types';
+import { formatMoney } from '@/src/lib/number-formatting';
+import { calculateReplyRate, sumWonAmounts } from '@/src/lib/pipeline-results';
+
+export function ResultsSummary({ entries }: { entries: PipelineEntry[] }): ReactNode {
+  const { t } = useTranslation();
+  const replyRate = calculateReplyRate(entries);
+  const amounts = sumWonAmounts(entries).map(({ amount, currency }) =>
+    formatMoney(amount, currency),
+  );
+  return (
+    <Column style={{ alignItems: 'flex-end', maxWidth: '55%' }}>
+      {amounts.length > 0 && (
+        <Text
+          variant={amounts.length === 1 ? 'cardTitle' : 'secondaryStrong'}
+          color="success"
+          maxFontSizeMultiplier={1.4}
+          style={{ textAlign: 'right' }}
+        >
+          {t('pipeline.amountWon', { amount: amounts.join(' + ') })}
+        </Text>
+      )}
+      {replyRate !== null && (
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+          {t('pipeline.replyRate', { percent: Math.round(replyRate * 100) })}
+        </Text>
+      )}
+    </Column>
+  );
+}

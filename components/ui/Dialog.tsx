@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { RADII, SPACING } from '@/constants/tokens';
+import { createStyles } from '@/src/theme/use-theme';
+
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  /** Called for a tap outside and for Android's Back. Without it, only a button closes the dialog. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+/** A dialog that is open for as long as it is mounted. */
+export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={onDismiss !== undefined}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary" style={styles.message}>
+            {message}
+          </Text>
+          {children}
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  dialog: {
+    maxHeight: '85%',
+    margin: SPACING.xxl,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { padding: SPACING.xxl, gap: SPACING.sm },
+  message: { marginBottom: SPACING.md },
+}));

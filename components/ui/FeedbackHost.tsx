@@ -1,0 +1,70 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { RADII, SCREEN_PADDING } from '@/constants/tokens';
+import { useAppStores } from '@/src/stores/app-stores';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
+const SNACKBAR_DURATION_MS = 3_000;
+const ACTION_SNACKBAR_DURATION_MS = 6_000;
+
+/** Shows the snackbar and the confirmation dialog that `useFeedback` requests. */
+export function FeedbackHost(): ReactNode {
+  const { t } = useTranslation();
+  const { snackbar, confirmation, dismissSnackbar, answerConfirmation } = useStore(
+    useAppStores().feedback,
+  );
+
+  useEffect(() => {
+    if (snackbar) AccessibilityInfo.announceForAccessibility(snackbar.text);
+  }, [snackbar]);
+
+  useEffect(() => {
+    if (confirmation) Keyboard.dismiss();
+  }, [confirmation]);
+
+  return (
+    <>
+      {snackbar && (
+        <Snackbar
+          key={snackbar.id}
+          visible
+          action={snackbar.action}
+          duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
+          onDismiss={dismissSnackbar}
+          style={styles.snackbar}
+        >
+          {snackbar.text}
+        </Snackbar>
+      )}
+      {confirmation && (
+        <Dialog
+          title={confirmation.title}
+          message={confirmation.message}
+          onDismiss={() => answerConfirmation(false)}
+        >
+          <Button
+            variant={confirmation.isDestructive ? 'danger' : 'primary'}
+            label={confirmation.confirmLabel}
+            onPress={() => answerConfirmation(true)}
+          />
+          <Button
+            variant="secondary"
+            label={confirmation.cancelLabel ?? t('common.cancel')}
+            onPress={() => answerConfirmation(false)}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom margin clears the tab bar or a screen's footer.
+  snackbar: { marginHorizontal: SCREEN_PADDING, marginBottom: 84, borderRadius: RADII.control },
+});

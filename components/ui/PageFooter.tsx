@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { SPACING } from '@/constants/tokens';
+
+import { Button } from './Button';
+import { Column } from './Layout';
+
+interface PageFooterProps {
+  query: {
+    isFetchingNextPage: boolean;
+    isFetchNextPageError: boolean;
+    fetchNextPage: () => Promise<unknown>;
+  };
+}
+
+/** The loading and error states of an endless list's next page. */
+export function PageFooter({ query }: PageFooterProps): ReactNode {
+  const { t } = useTranslation();
+  if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null;
+  return (
+    <Column style={{ paddingTop: SPACING.lg }}>
+      {query.isFetchingNextPage ? (
+        <ActivityIndicator aria-label={t('common.loading')} />
+      ) : (
+        <Button variant="secondary" label={t('common.loadMore')} onPress={query.fetchNextPage} />
+      )}
+    </Column>
+  );
+}
