@@ -18,6 +18,8 @@ function createProject(platform, ignoredPaths = []) {
 module.exports = {
   // Pure logic behaves the same on both platforms, so it runs once.
   projects: [createProject('ios'), createProject('android', ['/src/lib/', '/src/sync/'])],
+  globalSetup: '<rootDir>/test/global-setup.js',
+  globalTeardown: '<rootDir>/test/global-teardown.js',
   maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -5,6 +5,7 @@ import { API_PORT, API_URL, APP_PORT, APP_URL, findChromium } from './e2e/suppor
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${API_PORT}`,
+  globalSetup: './e2e/support/global-setup.ts',
   workers: 2,
   timeout: 60_000,
   expect: { timeout: 10_000 },
@@ -32,9 +33,7 @@ export default defineConfig({
     {
       command: `npx expo start dev --no-dev --localhost --port ${APP_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-      // Waiting for the bundle keeps its build time out of the first test.
-      url: `${APP_URL}/index.tsx.bundle?platform=web&dev=false`,
-      timeout: 300_000,
+      url: APP_URL,
       reuseExistingServer: true,
     },
   ],

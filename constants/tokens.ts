@@ -118,7 +118,6 @@ export const TYPOGRAPHY = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6 },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '800', letterSpacing: -0.4 },
   cardTitle: { fontSize: 18, lineHeight: 24, fontWeight: '700', letterSpacing: -0.2 },
-  rowTitle: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
   bodyStrong: { fontSize: 15, lineHeight: 22, fontWeight: '600' },
   secondary: { fontSize: 14, lineHeight: 20, fontWeight: '400' },

@@ -12,7 +12,6 @@ import type { Billing, Connectivity, Services, TokenStorage } from '@/src/servic
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureRef } from 'react-native-view-shot';
 
-
 import { type BillingResponse, createFakeBilling } from './fake-billing';
 import { DEV_API_PORT, TEST_ACCOUNTS } from './settings';
 

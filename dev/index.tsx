@@ -4,7 +4,6 @@ import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-
 import { createBrowserServices } from './browser-services';
 
 async function loadServices(): Promise<Services> {

@@ -3,7 +3,6 @@ import type { Services } from '@/src/services/interfaces';
 import Constants from 'expo-constants';
 import { Alert } from 'react-native';
 
-
 import { type BillingResponse, createFakeBilling } from './fake-billing';
 import { DEV_API_PORT, TEST_ACCOUNTS } from './settings';
 

@@ -8,3 +8,5 @@ for (const name of [
 ]) {
   Reflect.deleteProperty(Intl, name);
 }
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));

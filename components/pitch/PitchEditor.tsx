@@ -5,7 +5,7 @@ import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { TitleHeader } from '@/components/ui/Headers';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -38,10 +38,42 @@ export function PitchEditor({
   const textRef = useRef<PitchUpdate>(pitch);
   const title = pitch.followUpToPitchId ? t('pitch.followUpEditorTitle') : t('pitch.editorTitle');
 
+  const footer = (
+    <>
+      <GenerationErrorBanner error={generation.error} />
+      <Row gap="md" isWrapping>
+        {delivery.status === 'unsent' && (
+          <Button
+            isFlexible
+            variant="secondary"
+            label={delivery.markLabel}
+            onPress={delivery.markAsSent}
+          />
+        )}
+        {delivery.status === 'sent' && (
+          <Button
+            isFlexible
+            variant="secondary"
+            label={t('pitch.viewInPipeline')}
+            onPress={() => openEntry(brand.id)}
+          />
+        )}
+        <Button
+          isFlexible
+          icon="mail"
+          label={t('pitch.openMailApp')}
+          onPress={() => delivery.openMailApp(recipientRef.current, textRef.current)}
+        />
+      </Row>
+    </>
+  );
+
   return (
     <Screen
       isTab
       header={<TitleHeader label={brand.name} title={title} trailing={<QuotaPill />} />}
+      footer={footer}
+      hasFooterBorder
     >
       <ScrollContent>
         <Row isSpread gap="lg">
@@ -58,49 +90,25 @@ export function PitchEditor({
           <RecipientLine brandId={brand.id} valueRef={recipientRef} />
           <EmailText key={pitch.id} pitch={pitch} valueRef={textRef} />
         </RowCard>
-        <Column gap="md">
-          <OfflineBanner title={t('common.needsConnection')} />
-          <GenerationErrorBanner error={generation.error} />
-          <Row gap="md" isWrapping>
-            <Button
-              isFlexible
-              variant="secondary"
-              icon="refresh"
-              label={t('pitch.regenerate')}
-              onPress={generation.generate}
-              isLoading={generation.isPending}
-              isDisabled={!isOnline}
-            />
-            <Button
-              isFlexible
-              variant="secondary"
-              icon="copy-outline"
-              label={t('common.copy')}
-              onPress={() => delivery.copyEmail(textRef.current)}
-            />
-          </Row>
+        <OfflineBanner title={t('common.needsConnection')} />
+        <Row gap="md" isWrapping>
           <Button
-            icon="mail"
-            label={t('pitch.openMailApp')}
-            onPress={() => delivery.openMailApp(recipientRef.current, textRef.current)}
+            isFlexible
+            variant="secondary"
+            icon="refresh"
+            label={t('pitch.regenerate')}
+            onPress={generation.generate}
+            isLoading={generation.isPending}
+            isDisabled={!isOnline}
           />
-          {delivery.status === 'unsent' && (
-            <Button
-              variant="plain"
-              icon="checkmark-done"
-              label={delivery.markLabel}
-              onPress={delivery.markAsSent}
-            />
-          )}
-          {delivery.status === 'sent' && (
-            <Button
-              variant="plain"
-              icon="checkmark-circle"
-              label={t('pitch.viewInPipeline')}
-              onPress={() => openEntry(brand.id)}
-            />
-          )}
-        </Column>
+          <Button
+            isFlexible
+            variant="secondary"
+            icon="copy-outline"
+            label={t('common.copy')}
+            onPress={() => delivery.copyEmail(textRef.current)}
+          />
+        </Row>
         <RecentPitches openPitchId={pitch.id} />
       </ScrollContent>
     </Screen>

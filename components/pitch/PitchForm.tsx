@@ -34,7 +34,7 @@ function DraftBrandCard({ draft }: { draft: DraftSettings }): ReactNode {
 
   function getSubtitle(): string {
     if (originalPitch) return t('pitch.followingUpOn', { subject: originalPitch.subject });
-    if (spark) return `${spark.headline} · ${formatDay(spark.eventDate)}`;
+    if (spark) return `${formatDay(spark.eventDate)} · ${spark.headline}`;
     return t(`common.categories.${brand.category}`);
   }
 

@@ -51,7 +51,7 @@ export function PlanCard(): ReactNode {
   return (
     <Card>
       <Row isSpread isWrapping>
-        <Text variant="rowTitle">{t('profile.freePlan')}</Text>
+        <Text variant="bodyStrong">{t('profile.freePlan')}</Text>
         <Text variant="caption" color="textMuted">
           {t('profile.quota', { remaining, limit, date: formatDay(resetsAt) })}
         </Text>

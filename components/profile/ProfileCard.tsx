@@ -40,7 +40,7 @@ export function ProfileCard(): ReactNode {
         title={profile.displayName}
         subtitle={[formatNiche(profile) || t('profile.noNiche'), audience]
           .filter(Boolean)
-          .join(' · ')}
+          .join('\n')}
         trailing={<EditProfileButton />}
       />
     </Card>

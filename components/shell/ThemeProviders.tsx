@@ -5,7 +5,6 @@ import * as SystemUI from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { IconName } from '@/components/ui/Icon';
 import { useThemePreference } from '@/src/hooks/use-theme-preference';
@@ -22,16 +21,12 @@ export function ThemeProviders({ children }: { children: ReactNode }): ReactNode
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
   const { app, paper, navigation } = THEMES[scheme];
-  const isMotionReduced = useReducedMotion();
 
   // The root view shows behind the keyboard and during transitions.
   useEffect(() => void SystemUI.setBackgroundColorAsync(app.colors.background), [app]);
 
   return (
-    <PaperProvider
-      theme={isMotionReduced ? { ...paper, animation: { scale: 0 } } : paper}
-      settings={PAPER_SETTINGS}
-    >
+    <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
       <ThemeProvider value={navigation}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         {children}

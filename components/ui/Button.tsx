@@ -13,7 +13,6 @@ const LABEL_COLORS = {
   secondary: 'text',
   gold: 'gold',
   danger: 'red',
-  plain: 'primary',
   disabled: 'textSecondary',
 } as const satisfies Record<string, ForegroundColor>;
 
@@ -73,11 +72,10 @@ const useStyles = createStyles(({ colors, tints }) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  flexible: { flexGrow: 1, minWidth: '45%' },
+  flexible: { flexGrow: 1, minWidth: '47%' },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderColor: colors.hairline },
   gold: { backgroundColor: tints.gold.fill },
   danger: { backgroundColor: tints.red.fill },
-  plain: {},
   disabled: { backgroundColor: colors.skeleton },
 }));

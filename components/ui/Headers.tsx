@@ -55,7 +55,7 @@ export function NavigationHeader({
         onPress={onBack}
       />
       {!!title && (
-        <Text variant="rowTitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="bodyStrong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
       )}

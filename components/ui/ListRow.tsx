@@ -25,7 +25,7 @@ export function RowContent(props: RowContentProps): ReactNode {
       {leading}
       <Column isFlexible>
         <Row isWrapping style={styles.titleLine}>
-          <Text variant="rowTitle" color={titleColor}>
+          <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>
           {badge}

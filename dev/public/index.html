@@ -19,7 +19,11 @@
       #root [dir]:not([style*='ionicons']),
       #root input,
       #root textarea {
-        font-family: Inter, system-ui, sans-serif;
+        font-family: Inter, system-ui, sans-serif !important;
+      }
+      /* Inter runs wider than the phones' system fonts. */
+      #root [dir] {
+        word-spacing: -0.04em;
       }
       #root input,
       #root textarea {

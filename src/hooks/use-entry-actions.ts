@@ -86,7 +86,10 @@ export function useEntryActions(): EntryActions {
     },
     async moveEntry(brand, stage) {
       playStageHaptic(stage);
-      const text = t('pipeline.moved', { stage: t(`common.stages.${stage}`) });
+      const text = t('pipeline.moved', {
+        brandName: brand.name,
+        stage: t(`common.stages.${stage}`),
+      });
       const winDialog = stage === 'won' ? offerWinGraphic(brand) : undefined;
       await updateWithUndo(brand, { stage }, text, winDialog);
     },

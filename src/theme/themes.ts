@@ -1,7 +1,10 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { COLORS, type Colors, type ColorScheme, TINTS, type Tints } from '@/constants/tokens';
+
+// Paper's own themes are not imported: they would pull all of Paper into the bundle.
+type PaperTheme = Pick<MD3Theme, 'dark' | 'fonts' | 'colors'>;
 
 export interface Theme {
   colors: Colors;
@@ -9,12 +12,12 @@ export interface Theme {
 }
 
 /** Overrides every Material color role, so that none of Paper's defaults can show. */
-function createPaperTheme(scheme: ColorScheme): MD3Theme {
+function createPaperTheme(scheme: ColorScheme): PaperTheme {
   const colors = COLORS[scheme];
   const { blue, red } = TINTS[scheme];
   const inverse = COLORS[scheme === 'light' ? 'dark' : 'light'];
   return {
-    ...(scheme === 'light' ? MD3LightTheme : MD3DarkTheme),
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
     colors: {
       primary: colors.primary,
@@ -78,7 +81,7 @@ function createNavigationTheme(scheme: ColorScheme): NavigationTheme {
 
 function createThemes(scheme: ColorScheme): {
   app: Theme;
-  paper: MD3Theme;
+  paper: PaperTheme;
   navigation: NavigationTheme;
 } {
   return {

@@ -31,7 +31,7 @@ export const pipeline = {
   openEntry: '{{stage}}, open in pipeline',
   menu: 'Options for {{brandName}}',
   moveTo: 'Move to {{stage}}',
-  moved: 'Moved to {{stage}}',
+  moved: '{{brandName}} moved to {{stage}}',
   delete: 'Delete from pipeline',
   deleteDialog: {
     title: 'Delete from your pipeline?',

@@ -44,15 +44,15 @@ export const pitch = {
   warnings: {
     none: 'No blanks or mismatched stats',
     placeholder: 'Fill in {{text}}',
-    followerCount: '“{{text}}” doesn’t match the followers in your profile',
-    engagementRate: '“{{text}}” doesn’t match the engagement rate in your profile',
+    followerCount: 'Check “{{text}}”: it differs from the followers in your profile',
+    engagementRate: 'Check “{{text}}”: it differs from the engagement rate in your profile',
   },
   openMailApp: 'Open in mail app',
   noMailApp: 'Couldn’t open a mail app.',
   copyInstead: 'Copy email',
   markAsPitched: 'Mark as pitched',
   markedAsPitched: 'Moved to Pitched',
-  viewInPipeline: 'Sent · View in pipeline',
+  viewInPipeline: 'View in pipeline',
   sent: 'Sent',
   sentDialog: {
     title: 'Did you send it?',
