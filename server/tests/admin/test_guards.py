@@ -57,6 +57,12 @@ async def test_csrf_token_of_another_browser_is_refused(browser, anonymous_brows
     assert response.status_code == 403
 
 
+async def test_sign_in_without_a_cookie_names_the_cause(anonymous_client):
+    page = await anonymous_client.post("/admin/login", data={"csrf_token": "any"})
+
+    assert "need cookies and an https:// address" in get_text(page)
+
+
 async def test_pages_allow_only_their_own_assets(browser):
     page = await browser.open_page("/admin/")
 

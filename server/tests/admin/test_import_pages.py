@@ -4,11 +4,12 @@ import pytest
 from sqlalchemy import func, select
 
 from pitchfinch.brands.models import Brand, BrandEvent
-from pitchfinch.jobs.models import JobKind
+from pitchfinch.jobs.models import JobKind, JobRun, JobStatus
 from pitchfinch.jobs.service import create_job_run
 from pitchfinch.spreadsheets.limits import MEGABYTE
 from tests.admin.browser import get_field_error, get_row_titles, get_text
 from tests.curators.factories import create_curator
+from tests.support.factories import insert_row
 
 BRANDS_CSV = b"""Name,Category,Website,Notes
 Alder Run,Fitness,alder.example,
@@ -120,6 +121,15 @@ async def test_running_import_returns_another_to_its_preview(browser, session):
 
     assert page.url.path == preview.url.path
     assert "Another import is still running." in get_text(page)
+
+
+async def test_failed_import_names_its_cause(browser, session):
+    values = {"kind": JobKind.IMPORT, "status": JobStatus.FAILED, "errors": ["It was interrupted."]}
+    run = await insert_row(session, JobRun, values, {})
+
+    page = await browser.open_page(f"/admin/import/runs/{run.id}")
+
+    assert "The file was not imported It was interrupted." in get_text(page)
 
 
 @pytest.mark.usefixtures("brand")

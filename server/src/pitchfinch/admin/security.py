@@ -56,6 +56,8 @@ def get_csrf_token(request: Request) -> str:
 async def verify_csrf_token(request: Request) -> None:
     if request.method == "GET":
         return
+    if not request.session:
+        raise InvalidCsrfTokenError("These pages need cookies and an https:// address.")
     submitted_token = str((await request.form()).get("csrf_token"))
     if not secrets.compare_digest(
         submitted_token.encode(errors="replace"), get_csrf_token(request).encode()

@@ -46,8 +46,10 @@ async def upload_file(
     kind: ImportKind,
     file: UploadFile,
 ) -> Response:
+    # PostgreSQL cannot store NUL.
+    filename = (file.filename or "").replace("\x00", "")
     upload = await uploads.create_upload(
-        session, curator=curator, kind=kind, filename=file.filename or "", content=await file.read()
+        session, curator=curator, kind=kind, filename=filename, content=await file.read()
     )
     return redirect_to(request, f"/admin/import/uploads/{upload.id}")
 

@@ -62,13 +62,14 @@
 }
 
 .statistics {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 12px;
 }
 
 .statistic {
   display: flex;
+  flex: 1 1 8rem;
   flex-direction: column;
   padding: 16px;
   color: var(--text-muted);
@@ -142,7 +143,7 @@ dialog p {
 }
 
 .error-list {
-  padding-left: 32px;
+  padding-left: 20px;
   color: var(--danger);
   font-size: 0.875rem;
 }
@@ -150,7 +151,7 @@ dialog p {
 .details {
   display: flex;
   flex-wrap: wrap;
-  gap: 16px 48px;
+  gap: 12px 32px;
 }
 
 .details dt {

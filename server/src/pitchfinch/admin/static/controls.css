@@ -238,3 +238,11 @@ input[type='file'] {
   background: var(--card);
   color: var(--text);
 }
+
+@media (max-width: 30rem) {
+  ::file-selector-button {
+    display: block;
+    width: 100%;
+    margin-bottom: 8px;
+  }
+}

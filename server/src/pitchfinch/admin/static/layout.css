@@ -25,6 +25,10 @@ h1 {
   line-height: 1.21;
 }
 
+strong {
+  font-weight: 600;
+}
+
 h2 {
   font-size: 1.125rem;
   line-height: 1.33;
@@ -78,7 +82,12 @@ a:hover {
 
 .shell {
   display: grid;
-  grid-template-columns: 13.75rem minmax(0, 1fr);
+  grid-template-columns: 14rem minmax(0, 1fr);
+}
+
+.sidebar-surface {
+  background: var(--card);
+  border-right: 1px solid var(--hairline);
 }
 
 .sidebar {
@@ -90,8 +99,6 @@ a:hover {
   height: 100vh;
   padding: 16px;
   overflow-y: auto;
-  background: var(--card);
-  border-right: 1px solid var(--hairline);
 }
 
 .wordmark {
@@ -189,6 +196,10 @@ main:focus-visible {
   justify-content: space-between;
 }
 
+.actions:empty {
+  display: none;
+}
+
 .columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(var(--column-width, 22rem), 100%), 1fr));
@@ -213,6 +224,9 @@ main:focus-visible {
     gap: 4px;
     height: auto;
     padding: 8px 12px;
+  }
+
+  .sidebar-surface {
     border-right: 0;
     border-bottom: 1px solid var(--hairline);
   }
@@ -241,5 +255,16 @@ main:focus-visible {
 
   main {
     padding: 20px;
+  }
+}
+
+@media (max-width: 30rem) {
+  :is(.page-header, .card-header) > .actions,
+  .actions > * {
+    flex-grow: 1;
+  }
+
+  .actions form .button {
+    width: 100%;
   }
 }

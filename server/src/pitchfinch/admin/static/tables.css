@@ -1,6 +1,6 @@
 .table-card {
   padding: 0;
-  overflow: hidden;
+  overflow-x: auto;
 }
 
 .table-card .card-header {
@@ -48,7 +48,6 @@ tbody tr {
 td strong {
   color: var(--text);
   font-size: 0.9375rem;
-  font-weight: 600;
 }
 
 td a:has(> strong) {
@@ -56,6 +55,7 @@ td a:has(> strong) {
 }
 
 td.name {
+  width: 24%;
   min-width: 9rem;
 }
 
@@ -64,7 +64,7 @@ td.compact {
 }
 
 /* A row becomes a wrapping list of its cells, so that no table scrolls sideways. */
-@media (max-width: 44rem) {
+@media (max-width: 46rem) {
   thead {
     position: absolute;
     clip-path: inset(50%);
@@ -91,6 +91,7 @@ td.compact {
   }
 
   tbody tr td:nth-child(n) {
+    width: auto;
     min-width: 0;
     padding: 0;
   }

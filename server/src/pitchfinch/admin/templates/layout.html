@@ -8,16 +8,18 @@
 {% block body %}
 <a class="button skip-link" href="#content">Skip to content</a>
 <div class="shell">
-  <header class="sidebar">
-    <a class="wordmark" href="/admin/"><img src="/admin/static/logo.svg" alt="">Pitchfinch</a>
-    <nav aria-label="Main">
-      {% for name in ["overview", "brands", "events", "sparks", "import"] %}
-      <a href="/admin/{{ '' if loop.first else name }}" {% if name == section %}aria-current="page"{% endif %}>{{ icon(name) }}{{ name|capitalize }}</a>
-      {% endfor %}
-    </nav>
-    <div class="account">
-      <p class="muted">{{ request.state.curator_email }}</p>
-      {{ forms.post_button("Sign out", "/admin/logout", "sign-out", "plain") }}
+  <header class="sidebar-surface">
+    <div class="sidebar">
+      <a class="wordmark" href="/admin/"><img src="/admin/static/logo.svg" alt="">Pitchfinch</a>
+      <nav aria-label="Main">
+        {% for name in ["overview", "brands", "events", "sparks", "import"] %}
+        <a href="/admin/{{ '' if loop.first else name }}" {% if name == section %}aria-current="page"{% endif %}>{{ icon(name) }}{{ name|capitalize }}</a>
+        {% endfor %}
+      </nav>
+      <div class="account">
+        <p class="muted">{{ request.state.curator_email }}</p>
+        {{ forms.post_button("Sign out", "/admin/logout", "sign-out", "plain") }}
+      </div>
     </div>
   </header>
   <main id="content" tabindex="-1">

@@ -1,11 +1,12 @@
 {% extends "layout.html" %}
 {% set section = "brands" %}
+{% set parent_path = "/admin/brands/" ~ brand.id if brand else "/admin/brands" %}
 
-{% block label %}{{ brand.name if brand else "Directory" }}{% endblock %}
+{% block label %}<a href="{{ parent_path }}">{{ brand.name if brand else "Brands" }}</a>{% endblock %}
 {% block title %}{{ "Edit brand" if brand else "New brand" }}{% endblock %}
 
 {% block content %}
-{% call forms.editor("Save brand", "/admin/brands/" ~ brand.id if brand else "/admin/brands") %}
+{% call forms.editor("Save brand", parent_path) %}
   <div class="columns">
     {{ forms.text_input("name", "Name") }}
     {{ forms.select_input("category", "Category", categories) }}

@@ -4,7 +4,7 @@
 {% block label %}Directory{% endblock %}
 {% block title %}Brands{% endblock %}
 {% block actions %}
-  {{ ui.link_button("Export CSV", "/admin/export/brands.csv", "download") }}
+  {{ ui.link_button("Export", "/admin/export/brands.csv", "download") }}
   {{ ui.link_button("Add brand", "/admin/brands/new", "add", "primary") }}
 {% endblock %}
 

@@ -30,7 +30,7 @@
     <tr>
       <td class="muted compact" data-label="Row">{{ row.row_number }}</td>
       <td class="main name"><strong>{{ row.display_values[0]|truncate(100) }}</strong></td>
-      {% for value in row.display_values[1:] %}<td {% if value|length < 16 %}class="compact"{% endif %}>{{ value|truncate(100) }}</td>{% endfor %}
+      {% for value in row.display_values[1:] %}<td {% if value|length < 24 %}class="compact"{% endif %}>{{ value|truncate(100) }}</td>{% endfor %}
       <td>{{ ui.pill(*styles[row.status]) }}</td>
       <td>{{ row.detail }}</td>
     </tr>

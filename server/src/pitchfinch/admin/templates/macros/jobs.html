@@ -18,7 +18,7 @@
 
 {% macro error_list(run) %}
 {% if run.errors %}
-<ul class="inset error-list" aria-label="Errors">
+<ul class="error-list" aria-label="Errors">
   {% for error in run.errors %}<li>{{ error }}</li>{% endfor %}
 </ul>
 {% endif %}
@@ -28,12 +28,13 @@
 {% macro weekly_run_card(run) %}
 <section class="card stack" aria-labelledby="weekly-job">
   <div class="card-header">
-    <div>
-      <h2 id="weekly-job">Weekly job</h2>
-      <p class="muted">Runs every Monday at 06:00 UTC{% if run %} · Last started {{ run.started_at|time }}{% endif %}</p>
-    </div>
+    <h2 id="weekly-job">Weekly job</h2>
     {{ status_pill(run) if run else ui.pill("Not run yet", "slate") }}
   </div>
+  <dl class="details inset">
+    <div><dt class="section-label">Schedule</dt><dd>Mondays, 06:00 UTC</dd></div>
+    {% if run %}<div><dt class="section-label">Last started</dt><dd>{{ run.started_at|time }}</dd></div>{% endif %}
+  </dl>
   {% if not run %}
     <p class="prose">The job picks events and writes why now is the time to pitch each brand.</p>
   {% elif run.status == "running" %}

@@ -1,0 +1,53 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  clickButton,
+  clickLink,
+  ensureWeekHasFreeSlot,
+  expectTitle,
+  openPage,
+  signInAsCurator,
+  uploadFile,
+} from './curator';
+import { API_URL } from '../support/environment';
+
+test('an imported brand and its event become a spark in the app', async ({ page, request }) => {
+  const suffix = Date.now();
+  const brandName = `Zephyr Mics ${suffix}`;
+  await signInAsCurator(page);
+
+  await uploadFile(page, 'brands', 'brands.csv', [
+    'Company;Category;URL',
+    `${brandName};TECH;zephyr${suffix}.example`,
+  ]);
+  await page.getByLabel('only to Pro creators').uncheck();
+  await clickButton(page, 'Import 1 brand');
+  await expectTitle(page, 'Import finished');
+
+  await clickLink(page, 'Events');
+  await clickLink(page, 'Add event');
+  await page.getByRole('searchbox').fill(brandName);
+  await clickButton(page, 'Search');
+  await clickLink(page, brandName);
+  await page.getByLabel('Headline').fill('A clip-on microphone launches');
+  await page.getByLabel('Type').selectOption('Launch');
+  await page.getByLabel('Date').fill(new Date().toISOString().slice(0, 10));
+  await clickButton(page, 'Save event');
+  await expect(page.getByText('Event added.')).toBeVisible();
+
+  await ensureWeekHasFreeSlot(page);
+  await openPage(page, 'sparks');
+  await clickButton(page, 'Run the job now');
+  await expect(page.getByRole('article', { name: brandName })).toBeVisible();
+  await expect(page.getByText('Finished', { exact: true })).toBeVisible();
+
+  const signIn = await request.post(`${API_URL}/auth/google`, { data: { idToken: brandName } });
+  const headers = { Authorization: `Bearer ${(await signIn.json()).token}` };
+  const week = await (await request.get(`${API_URL}/sparks`, { headers })).json();
+  expect(week.items).toContainEqual(
+    expect.objectContaining({
+      brand: expect.objectContaining({ name: brandName }),
+      headline: 'A clip-on microphone launches',
+    }),
+  );
+});

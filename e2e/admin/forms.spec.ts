@@ -1,0 +1,71 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  clickButton,
+  clickLink,
+  expectTitle,
+  openBrand,
+  openPage,
+  signInAsCurator,
+  uploadFile,
+} from './curator';
+
+test.beforeEach(({ page }) => signInAsCurator(page));
+
+test('the keyboard opens and dismisses a confirmation', async ({ page }) => {
+  await openBrand(page, 'Juniper Curl');
+  const button = page.getByRole('button', { name: 'Deactivate' });
+
+  await button.press('Enter');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button).toBeFocused();
+});
+
+test('an invalid form focuses its first invalid field', async ({ page }) => {
+  await openPage(page, 'brands/new');
+  await page.getByLabel('Name').fill('Tinbell Audio');
+
+  await clickButton(page, 'Save brand');
+
+  await expect(page.getByLabel('Category')).toBeFocused();
+});
+
+test('leaving a changed form asks first', async ({ page }) => {
+  await openPage(page, 'brands/new');
+  await page.getByLabel('Name').pressSequentially('Tinbell');
+  const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+
+  await page.getByRole('link', { name: 'Cancel' }).click({ noWaitAfter: true });
+  await dismissal;
+
+  await expect(page.getByLabel('Name')).toHaveValue('Tinbell');
+});
+
+test('the Pro-only choice survives filtering the preview', async ({ page }) => {
+  await uploadFile(page, 'brands', 'a.csv', ['Name,Category,Website', 'Tin,Tech,tin.example']);
+  await page.getByLabel('only to Pro creators').uncheck();
+
+  await clickLink(page, '1 New');
+
+  await expect(page.getByRole('link', { name: '1 New' })).toHaveAttribute('aria-current');
+  await expect(page.getByLabel('only to Pro creators')).not.toBeChecked();
+});
+
+test('a long import reports its progress over the WebSocket', async ({ page }) => {
+  // Invalid rows take time to read without adding brands to the shared server.
+  const invalidRows = Array<string>(20_000).fill('Paws Supply,Pets,paws.example');
+  const validRow = `Zinnia Home,Lifestyle,zinnia${Date.now()}.example`;
+  await uploadFile(page, 'brands', 'a.csv', ['Name,Category,Website', validRow, ...invalidRows]);
+  const frames: string[] = [];
+  page.on('websocket', (socket) => {
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload)));
+  });
+
+  await clickButton(page, 'Import 1 brand');
+
+  await expectTitle(page, 'Import finished');
+  expect(frames.at(-1)).toContain('succeeded');
+});
