@@ -54,7 +54,9 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
 
     async function capture(page: Page, name: string): Promise<void> {
       await page.waitForLoadState();
-      await captureBothThemes(page, `admin-${name}-${size}`, { fullPage: true });
+      // A dialog's backdrop covers only the viewport.
+      const fullPage = !(await page.getByRole('dialog').isVisible());
+      await captureBothThemes(page, `admin-${name}-${size}`, { fullPage });
       const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
       expect(pageWidth).toBeLessThanOrEqual(viewport.width);
     }

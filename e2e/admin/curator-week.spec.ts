@@ -11,10 +11,13 @@ import {
 } from './curator';
 import { API_URL } from '../support/environment';
 
+// The server runs one import at a time, so the tests that apply one share this file.
+
+test.beforeEach(({ page }) => signInAsCurator(page));
+
 test('an imported brand and its event become a spark in the app', async ({ page, request }) => {
   const suffix = Date.now();
   const brandName = `Zephyr Mics ${suffix}`;
-  await signInAsCurator(page);
 
   await uploadFile(page, 'brands', 'brands.csv', [
     'Company;Category;URL',
@@ -50,4 +53,20 @@ test('an imported brand and its event become a spark in the app', async ({ page,
       headline: 'A clip-on microphone launches',
     }),
   );
+});
+
+test('a long import reports its progress over the WebSocket', async ({ page }) => {
+  // Invalid rows take time to read without adding brands to the shared server.
+  const invalidRows = Array<string>(20_000).fill('Paws Supply,Pets,paws.example');
+  const validRow = `Zinnia Home,Lifestyle,zinnia${Date.now()}.example`;
+  await uploadFile(page, 'brands', 'a.csv', ['Name,Category,Website', validRow, ...invalidRows]);
+  const frames: string[] = [];
+  page.on('websocket', (socket) => {
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload)));
+  });
+
+  await clickButton(page, 'Import 1 brand');
+
+  await expectTitle(page, 'Import finished');
+  expect(frames.at(-1)).toContain('succeeded');
 });

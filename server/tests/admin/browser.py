@@ -3,12 +3,8 @@
 import html
 import re
 
-from pitchfinch.clock import get_current_date
-from pitchfinch.sparks.models import Spark
-from pitchfinch.sparks.weeks import get_week_start
 from tests.curators.factories import CURATOR_EMAIL, CURATOR_PASSWORD
 from tests.support.clients import create_client
-from tests.support.factories import insert_row
 
 COOKIE_NAME = "pitchfinch_curator"
 
@@ -50,13 +46,3 @@ def get_row_titles(page):
 
 def get_field_error(page, name):
     return html.unescape(re.search(rf'id="{name}-note" class="field-error">(.*?)<', page.text)[1])
-
-
-async def create_spark(session, event, **overrides):
-    defaults = {
-        "week_start": get_week_start(get_current_date()),
-        "brand_id": event.brand_id,
-        "event_id": event.id,
-        "why_now": "Launch content is booked early.",
-    }
-    return await insert_row(session, Spark, defaults, overrides)

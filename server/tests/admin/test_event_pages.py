@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from pitchfinch.clock import get_current_date, get_current_time
-from tests.admin.browser import create_spark, get_field_error, get_row_titles, get_text
-from tests.support.factories import create_brand, create_contact, create_event
+from tests.admin.browser import get_field_error, get_row_titles, get_text
+from tests.support.factories import create_brand, create_contact, create_event, create_spark
 
 EVENT_VALUES = {
     "headline": "Night balm arrives",

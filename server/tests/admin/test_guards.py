@@ -5,9 +5,9 @@ import pytest
 
 from pitchfinch.admin.app import create_admin_app
 from pitchfinch.settings import AppSettings
-from tests.admin.browser import create_spark, get_text
+from tests.admin.browser import get_text
 from tests.support.clients import SESSION_SECRET
-from tests.support.factories import create_brand, create_contact, create_event
+from tests.support.factories import create_brand, create_contact, create_event, create_spark
 
 MARKUP = '"><script>alert(1)</script>'
 

@@ -1,8 +1,7 @@
 import pytest
 
 from pitchfinch.curators import schemas
-from tests.admin.browser import create_spark
-from tests.support.factories import create_contact, create_event
+from tests.support.factories import create_contact, create_event, create_spark
 
 INVALID_TEXTS = [
     "\x00",

@@ -5,9 +5,9 @@ import pytest
 from pitchfinch.curators.sparks import get_next_run_date
 from pitchfinch.jobs.models import JobKind
 from pitchfinch.jobs.service import create_job_run
-from tests.admin.browser import create_spark, get_field_error, get_row_titles, get_text
+from tests.admin.browser import get_field_error, get_row_titles, get_text
 from tests.support.ai import STUB_WHY_NOW
-from tests.support.factories import create_brand, create_event
+from tests.support.factories import create_brand, create_event, create_spark
 
 
 @pytest.fixture

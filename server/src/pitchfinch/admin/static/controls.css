@@ -199,7 +199,7 @@ input[type='file'] {
 .filters .search-box {
   position: relative;
   display: flex;
-  flex: 100 1 16rem;
+  flex: 100 1 11rem;
   align-items: center;
 }
 

@@ -1,6 +1,7 @@
 .table-card {
   padding: 0;
   overflow-x: auto;
+  container-type: inline-size;
 }
 
 .table-card .card-header {
@@ -64,7 +65,7 @@ td.compact {
 }
 
 /* A row becomes a wrapping list of its cells, so that no table scrolls sideways. */
-@media (max-width: 46rem) {
+@container (max-width: 50rem) {
   thead {
     position: absolute;
     clip-path: inset(50%);
@@ -83,7 +84,7 @@ td.compact {
     flex-wrap: wrap;
     align-items: center;
     gap: 6px 12px;
-    padding: 12px 16px;
+    padding: 12px 20px;
   }
 
   table:first-child tbody tr:first-child {

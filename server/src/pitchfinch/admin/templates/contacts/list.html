@@ -6,7 +6,7 @@
 
 {% block content %}
 {{ lists.directory_tabs("contacts") }}
-{{ forms.search_form("Search by brand, name or email") }}
+{{ forms.search_form("Brand, name or email") }}
 <div class="card table-card">
   {% if page.rows %}
     {% call ui.table(["Email", "Name", "Role", "Brand"]) %}

@@ -6,7 +6,7 @@
 {% block actions %}{{ ui.link_button("Add event", "/admin/events/new", "add", "primary") }}{% endblock %}
 
 {% block content %}
-{% call forms.search_form("Search by headline or brand") %}
+{% call forms.search_form("Headline or brand") %}
   {{ forms.filter_select("type", "Type", "All types", event_types) }}
   {{ forms.filter_select("period", "Date", "Any date", periods) }}
 {% endcall %}
