@@ -19,7 +19,7 @@ export interface ApiClient {
   send<Data>(call: Call<Data>, timeoutMs?: number): Promise<Data>;
 }
 
-interface ApiClientOptions {
+export interface ApiClientOptions {
   baseUrl: string;
   getToken: () => string | undefined;
   onUnauthorized: () => void;
@@ -34,18 +34,20 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const token = options.getToken();
       if (token) request.headers.set('Authorization', `Bearer ${token}`);
     },
+    // Runs before the body is read, so that a slow download does not skew the clock offset.
+    onResponse({ response }) {
+      const serverTime = response.headers.get('X-Server-Time') ?? '';
+      // A proxy's error page or a captive portal lacks the header. Its status means nothing here.
+      if (!/^\d+$/.test(serverTime)) throw new Error('X-Server-Time is missing or invalid.');
+      options.onServerResponse(Number(serverTime));
+    },
   });
 
   async function callServer<Data>(call: Call<Data>, timeoutMs: number): Promise<CallResult<Data>> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      const result = await call(http, controller.signal);
-      const serverTime = result.response.headers.get('X-Server-Time');
-      // A proxy's error page or a captive portal lacks the header. Its status means nothing here.
-      if (serverTime === null) throw new Error('The response has no X-Server-Time header.');
-      options.onServerResponse(Number(serverTime));
-      return result;
+      return await call(http, controller.signal);
     } catch (cause) {
       options.onConnectionError();
       throw new ConnectionError(cause);

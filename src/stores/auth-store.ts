@@ -5,6 +5,8 @@ import type { TokenStorage } from '@/src/services/interfaces';
 
 import { loadPersistedStore, type PersistenceOptions } from './persistence';
 
+const STORAGE_KEY = 'auth';
+
 export type Credentials = SignInResponse;
 
 interface AuthState {
@@ -23,7 +25,7 @@ export async function loadAuthStore(
   persistence: PersistenceOptions,
 ): Promise<AuthStore> {
   const accountStore = await loadPersistedStore<{ account: Omit<Credentials, 'token'> | null }>(
-    'auth',
+    STORAGE_KEY,
     { account: null },
     persistence,
   );
@@ -39,6 +41,8 @@ export async function loadAuthStore(
     credentials: account && token ? { ...account, token } : null,
     hasExpired: false,
     async signIn(credentials) {
+      // After failed writes, the previous account's record would be paired with the new token.
+      await persistence.storage.removeItem(STORAGE_KEY);
       await tokenStorage.writeToken(credentials.token);
       set({ credentials, hasExpired: false });
     },

@@ -22,6 +22,9 @@ export async function loadPersistedStore<State extends object>(
       name: key,
       version: FORMAT_VERSION,
       skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => {
+        if (error) onStorageError();
+      },
       storage: createJSONStorage(() => ({
         getItem: (name) => storage.getItem(name),
         setItem: (name, value) => storage.setItem(name, value).catch(onStorageError),

@@ -9,6 +9,7 @@ const WRITE_DELAY_MS = 250;
 export interface CachePersister {
   /** Resolves once the disk holds nothing older than the cache in memory. */
   flush(): Promise<void>;
+  /** Ends all writes, since the next session may already own the disk. */
   stop(): void;
 }
 
@@ -20,6 +21,7 @@ export async function startCachePersister(
   const storedValues = new Map<string, string>();
   let lastWrite = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
 
   async function restoreQueries(): Promise<void> {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(CACHE_KEY_PREFIX));
@@ -37,10 +39,12 @@ export async function startCachePersister(
 
   async function writeValues(values: Map<string, string>): Promise<void> {
     for (const key of [...storedValues.keys()].filter((key) => !values.has(key))) {
+      if (isStopped) return;
       await storage.removeItem(key);
       storedValues.delete(key);
     }
     for (const [key, value] of values) {
+      if (isStopped) return;
       if (storedValues.get(key) === value) continue;
       await storage.setItem(key, value);
       storedValues.set(key, value);
@@ -75,6 +79,7 @@ export async function startCachePersister(
   return {
     flush,
     stop() {
+      isStopped = true;
       unsubscribe();
       clearTimeout(timer);
     },

@@ -1,6 +1,10 @@
 /** Converts between the query cache and the records that store it on disk. */
 import { hashKey, type Query, type QueryKey, type QueryState } from '@tanstack/react-query';
 
+import type { EntriesByBrandId } from './pipeline-cache';
+import { decodePipelineChunk, encodePipelineChunks } from './pipeline-chunks';
+import { queryKeys } from './query-keys';
+
 export const CACHE_KEY_PREFIX = 'cache/';
 
 /** Raise this when a cached response changes shape. Older records are dropped and refetched. */
@@ -15,13 +19,7 @@ const MAX_QUERY_COUNT = 300;
 /** The only queries that are persisted, most important first. Contacts must never be listed. */
 const PERSISTED_ROOTS = ['profile', 'entitlement', 'pipeline', 'pitches', 'sparks', 'brands'];
 
-/**
- * The pipeline is split by the first hexadecimal digit of the brand id. Each chunk is valid on
- * its own, so an edit rewrites one chunk and an interrupted write corrupts nothing.
- */
-const PIPELINE_CHUNK_COUNT = 16;
-
-export interface CacheRecord {
+interface CacheRecord {
   version: number;
   queryKey: QueryKey;
   updatedAt: number;
@@ -41,18 +39,14 @@ function getPriority(query: Query): number {
   return PERSISTED_ROOTS.indexOf(String(query.queryKey[0]));
 }
 
-function splitPipeline(entriesByBrandId: object): object[] {
-  const chunks = Array.from({ length: PIPELINE_CHUNK_COUNT }, (): Record<string, unknown> => ({}));
-  for (const [brandId, entry] of Object.entries(entriesByBrandId)) {
-    const chunk = chunks[parseInt(brandId.charAt(0), PIPELINE_CHUNK_COUNT)];
-    if (chunk) chunk[brandId] = entry;
-  }
-  return chunks;
+function isPipelineKey(queryKey: QueryKey): boolean {
+  return hashKey(queryKey) === hashKey(queryKeys.pipeline);
 }
 
 function serializeQuery({ queryKey, queryHash, state }: Query): SerializedRecord[] {
-  const data = state.data as object;
-  const chunks = queryKey[0] === 'pipeline' ? splitPipeline(data) : [data];
+  const chunks = isPipelineKey(queryKey)
+    ? encodePipelineChunks(state.data as EntriesByBrandId)
+    : [state.data as object];
   return chunks.map((chunk, index) => {
     const record: CacheRecord = {
       version: FORMAT_VERSION,
@@ -92,8 +86,12 @@ export function serializeQueries(queries: Query[]): Map<string, string> {
 
 function parseRecord(value: string): CacheRecord | null {
   try {
-    const record: CacheRecord = JSON.parse(value);
-    return record.version === FORMAT_VERSION && Array.isArray(record.queryKey) ? record : null;
+    const record = JSON.parse(value);
+    if (record.version !== FORMAT_VERSION || !Array.isArray(record.queryKey)) return null;
+    if (!record.data) return null;
+    return isPipelineKey(record.queryKey)
+      ? { ...record, data: decodePipelineChunk(record.data) }
+      : record;
   } catch {
     return null;
   }

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { type ApiClient, createApiClient } from '@/src/api/client';
+import { type ApiClient, type ApiClientOptions, createApiClient } from '@/src/api/client';
 import { checkHealth } from '@/src/api/health-api';
 import type { Services } from '@/src/services/interfaces';
 import type { AppStores } from '@/src/stores/app-stores';
@@ -9,13 +9,12 @@ import { selectIsOnline } from '@/src/stores/connection-store';
 
 const PROBE_INTERVAL_MS = 4_000;
 
-/** Creates a client whose requests update the connection state and the server clock. */
-export function createMonitoredApiClient(
+function createClientOptions(
   services: Services,
   { auth, connection, serverClock }: AppStores,
   token?: string,
-): ApiClient {
-  return createApiClient({
+): ApiClientOptions {
+  return {
     baseUrl: services.apiUrl,
     getToken: () => token,
     onUnauthorized() {
@@ -28,17 +27,27 @@ export function createMonitoredApiClient(
       connection.setState({ hasNetwork: true, isServerReachable: true });
     },
     onConnectionError: () => connection.setState({ isServerReachable: false }),
-  });
+  };
+}
+
+/** Creates a client whose requests update the connection state and the server clock. */
+export function createMonitoredApiClient(
+  services: Services,
+  stores: AppStores,
+  token?: string,
+): ApiClient {
+  return createApiClient(createClientOptions(services, stores, token));
 }
 
 /** Tracks the network, probes an unreachable server, and informs TanStack Query of both. */
 export function startConnectionMonitor(services: Services, stores: AppStores): () => void {
   const { connection } = stores;
-  const api = createMonitoredApiClient(services, stores);
+  // Probes overlap, and the timeout of an earlier one must not undo the success of a later one.
+  const api = createApiClient({ ...createClientOptions(services, stores), onConnectionError() {} });
 
   function probeServer(): void {
     const { hasNetwork, isServerReachable } = connection.getState();
-    // The client records the outcome in `connection`.
+    // The client records a response in `connection`.
     if (hasNetwork && !isServerReachable) checkHealth(api).catch(() => {});
   }
 

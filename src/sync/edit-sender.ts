@@ -8,8 +8,8 @@ import { updatePitch } from '@/src/api/pitches-api';
 import type { CachePersister } from './cache-persister';
 import type { EditQueue } from './edit-queue';
 import type { QueuedEdit } from './edits';
-import { cacheEntry, createPipelineQuery } from './pipeline-cache';
-import { cacheEditedPitch } from './pitch-cache';
+import { createPipelineQuery, writeEntry } from './pipeline-cache';
+import { writeEditedPitch } from './pitch-cache';
 import { queryKeys } from './query-keys';
 
 const REFUSAL_STATUSES = [404, 409, 410, 413, 422];
@@ -19,36 +19,55 @@ export interface SenderContext {
   queryClient: QueryClient;
   persister: CachePersister;
   queue: EditQueue;
+  /** Aborted when the session closes. The user's next session then sends the edit again. */
+  signal: AbortSignal;
 }
 
-async function sendAndCache({ api, queryClient }: SenderContext, edit: QueuedEdit): Promise<void> {
+/** During any `await` the session may close, or `edit` may be removed along with its brand. */
+function isPending({ queue, signal }: SenderContext, edit: QueuedEdit): boolean {
+  return !signal.aborted && queue.store.getState().edits.includes(edit);
+}
+
+async function sendAndCache(context: SenderContext, edit: QueuedEdit): Promise<void> {
+  const { api, queryClient } = context;
   if (edit.kind === 'updatePitch') {
-    return cacheEditedPitch(queryClient, await updatePitch(api, edit.pitchId, edit.changes));
+    return writeEditedPitch(queryClient, await updatePitch(api, edit.pitchId, edit.changes));
   }
-  // Without a cached list, the entry would vanish from the screen when its edit leaves the queue.
-  await queryClient.ensureQueryData(createPipelineQuery(api));
   const stamp = { updatedAt: new Date(edit.timeMs).toISOString(), mutationId: edit.id };
   if (edit.kind === 'deleteEntry') {
     await deleteEntry(api, edit.brand.id, stamp);
-    return cacheEntry(queryClient, edit.brand.id, null);
+    return writeEntry(queryClient, edit.brand.id, null);
   }
   const entry = await updateEntry(api, edit.brand.id, { ...edit.changes, ...stamp });
-  return cacheEntry(queryClient, edit.brand.id, entry);
+  if (isPending(context, edit)) await writeEntry(queryClient, edit.brand.id, entry);
 }
 
-/** Resolves when `edit` has left the queue, acknowledged or refused. Rejects if it must be retried. */
+async function recordRefusal(
+  { queryClient, queue }: SenderContext,
+  edit: QueuedEdit,
+  refusalCode: string,
+): Promise<void> {
+  await queue.refuseEdit(edit, refusalCode);
+  const queryKey = edit.kind === 'updatePitch' ? queryKeys.pitches : queryKeys.pipeline;
+  // A running fetch may predate the change that caused the refusal.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
+/** Rejects if `edit` must be retried. Lists that need a refetch are left invalidated. */
 export async function sendEdit(context: SenderContext, edit: QueuedEdit): Promise<void> {
-  const { queryClient, persister, queue } = context;
+  const { api, queryClient, persister, queue } = context;
+  // Without a cached list, the entry would vanish from the screen when its edit leaves the queue.
+  if (edit.kind !== 'updatePitch') await queryClient.ensureQueryData(createPipelineQuery(api));
+  if (!isPending(context, edit)) return;
   try {
     await sendAndCache(context, edit);
   } catch (error) {
     if (!(error instanceof ApiError && REFUSAL_STATUSES.includes(error.status))) throw error;
-    await queue.refuseEdit(edit, error.code);
-    const queryKey = edit.kind === 'updatePitch' ? queryKeys.pitches : queryKeys.pipeline;
-    void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+    if (isPending(context, edit)) await recordRefusal(context, edit, error.code);
     return;
   }
   // Otherwise an offline restart could find neither the edit nor its result.
   await persister.flush();
-  await queue.removeEdit(edit.id);
+  if (isPending(context, edit)) await queue.removeEdit(edit.id);
 }

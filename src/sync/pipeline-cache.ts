@@ -4,7 +4,7 @@ import type { ApiClient } from '@/src/api/client';
 import { listEntries } from '@/src/api/pipeline-api';
 import type { PipelineEntry } from '@/src/api/types';
 
-import { writeQueryData } from './query-client';
+import { refetchInvalidatedQueries, writeQueryData } from './query-client';
 import { queryKeys } from './query-keys';
 
 export type EntriesByBrandId = Record<string, PipelineEntry>;
@@ -20,7 +20,7 @@ export function createPipelineQuery(api: ApiClient) {
 }
 
 /** Puts the server's `entry` in the cached pipeline, or removes the brand's entry for null. */
-export async function cacheEntry(
+export async function writeEntry(
   queryClient: QueryClient,
   brandId: string,
   entry: PipelineEntry | null,
@@ -30,4 +30,14 @@ export async function cacheEntry(
     queryKeys.pipeline,
     ({ [brandId]: _previous, ...others }) => (entry ? { ...others, [brandId]: entry } : others),
   );
+}
+
+/** `writeEntry` for a change made outside the edit queue, whose worker otherwise refetches. */
+export async function cacheEntry(
+  queryClient: QueryClient,
+  brandId: string,
+  entry: PipelineEntry | null,
+): Promise<void> {
+  await writeEntry(queryClient, brandId, entry);
+  refetchInvalidatedQueries(queryClient, queryKeys.pipeline);
 }

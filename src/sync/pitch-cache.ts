@@ -2,7 +2,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { Pitch, PitchPage } from '@/src/api/types';
 
-import { writeQueryData } from './query-client';
+import { refetchInvalidatedQueries, writeQueryData } from './query-client';
 import { queryKeys } from './query-keys';
 
 type PitchPages = InfiniteData<PitchPage>;
@@ -21,13 +21,14 @@ async function updatePitchLists(
   }
 }
 
-export function cacheNewPitch(queryClient: QueryClient, pitch: Pitch): Promise<void> {
-  return updatePitchLists(queryClient, pitch, (items, pageIndex) =>
+export async function cacheNewPitch(queryClient: QueryClient, pitch: Pitch): Promise<void> {
+  await updatePitchLists(queryClient, pitch, (items, pageIndex) =>
     pageIndex === 0 ? [pitch, ...items.filter(({ id }) => id !== pitch.id)] : items,
   );
+  refetchInvalidatedQueries(queryClient, queryKeys.pitches);
 }
 
-export function cacheEditedPitch(queryClient: QueryClient, pitch: Pitch): Promise<void> {
+export function writeEditedPitch(queryClient: QueryClient, pitch: Pitch): Promise<void> {
   return updatePitchLists(queryClient, pitch, (items) =>
     items.map((item) => (item.id === pitch.id ? pitch : item)),
   );

@@ -24,7 +24,8 @@ export function createQueryClient(): QueryClient {
 
 /**
  * Writes a change that the server has confirmed into a cached query, if that query has data.
- * A running fetch may predate the change, so it is cancelled and started again.
+ * A running fetch may predate the change, so it is cancelled. The caller restarts it with
+ * `refetchInvalidatedQueries` after its last write.
  */
 export async function writeQueryData<Data>(
   queryClient: QueryClient,
@@ -41,6 +42,14 @@ export async function writeQueryData<Data>(
     queryClient.setQueryData(queryKey, update(state.data), { updatedAt: state.dataUpdatedAt });
   }
   if (wasFetching || state?.isInvalidated) {
-    void queryClient.invalidateQueries({ ...filter, refetchType: wasFetching ? 'all' : 'none' });
+    await queryClient.invalidateQueries({ ...filter, refetchType: 'none' });
   }
+}
+
+/** Fetches the invalidated queries under `queryKey` that are in use and not already fetching. */
+export function refetchInvalidatedQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+  void queryClient.refetchQueries(
+    { queryKey, type: 'active', predicate: (query) => query.state.isInvalidated },
+    { cancelRefetch: false },
+  );
 }

@@ -39,9 +39,11 @@ export async function openUserSession(
     startCachePersister(queryClient, persistence),
     loadEditQueue(stores.serverClock, persistence),
     loadDraftsStore(persistence),
-    removeOtherUsersCaches(services.storage, userId),
+    removeOtherUsersCaches(services.storage, userId).catch(stores.reportStorageError),
   ]);
-  const stopWorker = startQueueWorker({ api, queryClient, persister, queue }, stores.connection);
+  const controller = new AbortController();
+  const { signal } = controller;
+  startQueueWorker({ api, queryClient, persister, queue, signal }, stores.connection);
 
   return {
     api,
@@ -49,7 +51,7 @@ export async function openUserSession(
     queue,
     drafts,
     close() {
-      stopWorker();
+      controller.abort();
       persister.stop();
     },
     eraseStoredData: storage.erase,
