@@ -11,7 +11,7 @@ from pathlib import Path
 
 SOURCE_DIRECTORY = Path(__file__).parents[1] / "src"
 
-NON_PRODUCT_PACKAGES = {"dev", "tests", "benchmarks"}
+NON_PRODUCT_PACKAGES = {"dev", "tests", "fault_tests", "benchmarks"}
 # Outside its delivery modules, a package may import only the packages before it.
 DOMAIN_ORDER = (
     "ai",

@@ -5,12 +5,12 @@ import time
 import pytest
 from sqlalchemy import func, select
 
+from dev.processes import find_free_port
 from pitchfinch.log_config import LOG_FORMAT, RequestLogFormatter
 from pitchfinch.middleware import MAX_BODY_BYTES
 from tests.support.api import generate_pitch, get_error, get_remaining_generations
 from tests.support.clients import create_client
 from tests.support.databases import create_app_on_database
-from tests.support.processes import find_free_port
 
 
 def build_profile_body(byte_count):

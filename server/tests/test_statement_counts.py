@@ -1,8 +1,9 @@
 import pytest
 from sqlalchemy import event as sqlalchemy_event
 
+from pitchfinch.brands.models import Brand
 from pitchfinch.sparks.weeks import get_week_start
-from tests.support.api import generate_pitch, put_entry
+from tests.support.api import put_entry
 from tests.support.factories import (
     create_brand,
     create_contact,
@@ -10,25 +11,51 @@ from tests.support.factories import (
     create_pitch,
     create_spark,
 )
+from tests.support.operations import OPERATIONS, send_request
 from tests.support.times import get_date_from_today
 
+# In this order, no request deletes a row that a later one addresses.
+EXPECTED_COUNTS = {
+    "get_health": 1,
+    "sign_in_with_google": 2,
+    "get_profile": 2,
+    "update_profile": 4,
+    "update_preferences": 3,
+    "get_entitlement": 1,
+    "list_brands": 2,
+    "create_custom_brand": 6,
+    "get_brand": 3,
+    "update_custom_brand": 6,
+    "list_contacts": 3,
+    "get_spark_week": 4,
+    "generate_pitch": 12,
+    "list_pitches": 2,
+    "update_pitch": 4,
+    "get_pipeline": 2,
+    "update_pipeline_entry": 9,
+    "delete_pipeline_entry": 5,
+    "delete_custom_brand": 4,
+    "delete_account": 2,
+}
 
-@pytest.fixture(params=[1, 5], autouse=True)
-async def populate_tables(request, session, pro_client, pro_user, brand):
-    """Every expected count below must hold for both row counts."""
+
+@pytest.fixture(params=[1, 5])
+async def populate_tables(request, session, pro_client, pro_user, valid_requests):
+    """Every list that the requests read gets `request.param` more rows."""
+    brand = await session.get(Brand, valid_requests["get_brand"].parameters["id"])
     for index in range(request.param):
-        other_brand = await create_brand(session)
+        other_brand = await create_brand(session, name="Other Bakery", category="food")
         await create_contact(session, brand, email=f"contact{index}@dewleaf.example")
-        await create_pitch(session, pro_user, other_brand)
-        await create_spark(session, await create_event(session, other_brand))
-        week_start = get_week_start(get_date_from_today(-7 * (index + 1)))
-        await create_spark(session, await create_event(session, brand), week_start=week_start)
+        await create_event(session, brand)
+        await create_pitch(session, pro_user, brand)
         await put_entry(pro_client, other_brand)
-        await put_entry(pro_client, brand, stage=["pitched", "responded"][index % 2])
+        for day in (get_date_from_today(0), get_date_from_today(-7 * (index + 1))):
+            event = await create_event(session, other_brand)
+            await create_spark(session, event, week_start=get_week_start(day))
 
 
 @pytest.fixture
-def statements(app, populate_tables):
+def statements(app):
     executed = []
 
     def record_statement(connection, cursor, statement, *arguments):
@@ -40,32 +67,16 @@ def statements(app, populate_tables):
     sqlalchemy_event.remove(engine, "before_cursor_execute", record_statement)
 
 
-@pytest.mark.parametrize(
-    ("path", "expected_count"),
-    [
-        ("/brands", 2),
-        ("/brands/{id}", 3),
-        ("/brands/{id}/contacts", 3),
-        ("/sparks", 4),
-        ("/pipeline", 2),
-        ("/pitches", 2),
-    ],
-)
-async def test_read_has_a_constant_statement_count(
-    pro_client, brand, statements, path, expected_count
-):
-    (await pro_client.get(path.format(id=brand.id))).raise_for_status()
-
-    assert len(statements) == expected_count
+def test_every_operation_has_an_expected_count():
+    assert EXPECTED_COUNTS.keys() == OPERATIONS.keys()
 
 
-async def test_stage_move_has_a_constant_statement_count(pro_client, brand, statements):
-    (await put_entry(pro_client, brand, stage="won", mutationId="first")).raise_for_status()
+@pytest.mark.usefixtures("populate_tables")
+async def test_statement_counts_do_not_depend_on_row_counts(pro_client, valid_requests, statements):
+    counts = {}
+    for name in EXPECTED_COUNTS:
+        statements.clear()
+        (await send_request(pro_client, name, valid_requests[name])).raise_for_status()
+        counts[name] = len(statements)
 
-    assert len(statements) == 10
-
-
-async def test_generation_has_a_constant_statement_count(pro_client, brand, statements):
-    (await generate_pitch(pro_client, brand)).raise_for_status()
-
-    assert len(statements) == 11
+    assert counts == EXPECTED_COUNTS

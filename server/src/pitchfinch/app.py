@@ -10,7 +10,11 @@ from pitchfinch.ai.client import AiClient
 from pitchfinch.auth.identity import IdentityVerifier
 from pitchfinch.auth.router import router as auth_router
 from pitchfinch.brands.router import router as brands_router
-from pitchfinch.database import create_database_engine, create_session_factory
+from pitchfinch.database import (
+    create_database_engine,
+    create_read_session_factory,
+    create_session_factory,
+)
 from pitchfinch.entitlements.router import router as entitlements_router
 from pitchfinch.error_handlers import register_error_handlers
 from pitchfinch.middleware import BodyLimitMiddleware, RequestContextMiddleware
@@ -43,7 +47,7 @@ class Services:
 
 
 def create_app(settings: AppSettings, services: Services) -> FastAPI:
-    engine = create_database_engine(settings.database_url)
+    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
     session_factory = create_session_factory(engine)
 
     @asynccontextmanager
@@ -67,6 +71,7 @@ def create_app(settings: AppSettings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.engine = engine
     app.state.session_factory = session_factory
+    app.state.read_session_factory = create_read_session_factory(engine)
     app.state.identity_verifier = services.identity_verifier
     app.state.ai_client = services.ai_client
 

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,9 +22,15 @@ async def get_ai_client(connection: HTTPConnection) -> AiClient:
     return ai_client
 
 
-async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    """Provide the request's session and commit it when the handler returns without an error."""
-    session_factory: SessionFactory = connection.app.state.session_factory
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Provide the request's session and commit it when the handler returns without an error.
+
+    The session of a GET request has no transaction: each statement commits by itself.
+    """
+    state = request.app.state
+    session_factory: SessionFactory = (
+        state.read_session_factory if request.method == "GET" else state.session_factory
+    )
     async with session_factory() as session:
         yield session
         await session.commit()

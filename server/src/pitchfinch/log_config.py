@@ -1,10 +1,13 @@
 """Log lines carry a request id, and never a token, key, contact or pitch text."""
 
 import logging
+import re
 import traceback
 from contextvars import ContextVar
 
 LOG_FORMAT = "%(asctime)s %(levelname)s [%(request_id)s] %(name)s: %(message)s"
+# An access line has the query string, in which a curator's search can name a contact.
+QUERY_STRING_PATTERN = re.compile(r"\?\S*(?= HTTP/)")
 
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
 
@@ -13,6 +16,7 @@ class RequestLogFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
         overrides = {"request_id": current_request_id.get(), "exc_info": None, "exc_text": None}
         line = super().format(logging.makeLogRecord(vars(record) | overrides))
+        line = QUERY_STRING_PATTERN.sub("", line)
         error = record.exc_info[1] if record.exc_info else None
         return line if error is None else f"{line}\n{format_redacted_traceback(error)}"
 

@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn pitchfinch.main:app`."""
 
+import gc
 import sys
 
 import httpx
@@ -10,6 +11,9 @@ from pitchfinch.app import Services, create_app
 from pitchfinch.auth.google import GoogleIdentityVerifier
 from pitchfinch.log_config import configure_logging
 from pitchfinch.settings import ProductionSettings, SettingsError, load_settings
+
+# The default of 700 makes the collector traverse the objects of every request in progress.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_production_app() -> FastAPI:
@@ -25,3 +29,6 @@ def create_production_app() -> FastAPI:
 
 
 app = create_production_app()
+# Everything allocated so far lives as long as the process, so collections can skip it.
+gc.freeze()
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -5,6 +5,8 @@ from typing import Annotated, TypeVar
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+DEFAULT_POOL_SIZE = 30
+
 
 class SettingsError(Exception):
     """A required environment variable is missing or invalid."""
@@ -28,6 +30,8 @@ class AppSettings(DatabaseSettings):
     """The settings that `create_app` reads."""
 
     session_secret: SecretStr = Field(min_length=32)
+    # A job holds one connection and sends its heartbeats on another.
+    database_pool_size: int = Field(default=DEFAULT_POOL_SIZE, ge=2)
 
 
 class ProductionSettings(AppSettings, AiSettings):

@@ -4,14 +4,13 @@ import html
 import re
 
 from tests.curators.factories import CURATOR_EMAIL, CURATOR_PASSWORD
-from tests.support.clients import create_client
 
 COOKIE_NAME = "pitchfinch_curator"
 
 
 class Browser:
-    def __init__(self, app):
-        self.client = create_client(app)
+    def __init__(self, client):
+        self.client = client
 
     async def open_page(self, path, **parameters):
         return await self.client.get(path, params=parameters or None, follow_redirects=True)

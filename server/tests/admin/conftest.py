@@ -2,6 +2,7 @@ import pytest
 
 from tests.admin.browser import Browser
 from tests.curators.factories import create_curator
+from tests.support.clients import create_client
 from tests.support.factories import create_brand
 
 
@@ -12,12 +13,12 @@ async def curator(session):
 
 @pytest.fixture
 def anonymous_browser(app):
-    return Browser(app)
+    return Browser(create_client(app))
 
 
 @pytest.fixture
 async def browser(app, curator):
-    browser = Browser(app)
+    browser = Browser(create_client(app))
     await browser.sign_in()
     return browser
 

@@ -1,5 +1,5 @@
 import re
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -99,7 +99,7 @@ async def test_markup_in_a_file_is_shown_as_text(browser):
     assert "<b>Alder</b>" in get_text(page)
 
 
-@pytest.mark.parametrize("path", ["missing", "brands/not-an-id", f"events/{uuid4()}"])
+@pytest.mark.parametrize("path", ["missing", "brands/not-an-id", f"events/{UUID(int=0)}"])
 async def test_unknown_address_shows_the_not_found_page(browser, path):
     page = await browser.open_page(f"/admin/{path}")
 

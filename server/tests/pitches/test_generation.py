@@ -2,7 +2,6 @@ import asyncio
 
 import pytest
 
-from pitchfinch.database import POOL_SIZE
 from tests.support.ai import STUB_BODY, STUB_SUBJECT
 from tests.support.api import generate_pitch, get_error, get_remaining_generations, list_items
 from tests.support.clients import create_client
@@ -76,9 +75,10 @@ async def test_retry_after_a_parse_failure_costs_one_generation(client, brand, s
 
 
 async def test_no_connection_is_held_during_the_model_call(app, pro_client, brand, stub_ai):
+    request_count = app.state.settings.database_pool_size + 1
     stub_ai.pause()
-    generations = asyncio.gather(*(generate_pitch(pro_client, brand) for _ in range(POOL_SIZE + 1)))
-    await stub_ai.wait_for_requests(POOL_SIZE + 1)
+    generations = asyncio.gather(*(generate_pitch(pro_client, brand) for _ in range(request_count)))
+    await stub_ai.wait_for_requests(request_count)
 
     connection_count = app.state.engine.pool.checkedout()
     stub_ai.resume()

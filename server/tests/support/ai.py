@@ -22,10 +22,12 @@ class StubAiTransport(httpx.AsyncBaseTransport):
         self.requests = []
         self._is_running = asyncio.Event()
         self._is_running.set()
+        self._unpaused_request_count = 0
         self._request_received = asyncio.Event()
 
-    def pause(self):
-        """Hold every response until `resume`."""
+    def pause(self, after_request_count=0):
+        """Hold every response after the first `after_request_count` until `resume`."""
+        self._unpaused_request_count = after_request_count
         self._is_running.clear()
 
     def resume(self):
@@ -49,7 +51,8 @@ class StubAiTransport(httpx.AsyncBaseTransport):
     async def handle_async_request(self, request):
         self.requests.append(request)
         self._request_received.set()
-        await self._is_running.wait()
+        if len(self.requests) > self._unpaused_request_count:
+            await self._is_running.wait()
         is_pitch = "creator" in read_prompt_facts(request.content)
         default_reply = STUB_PITCH_REPLY if is_pitch else STUB_WHY_NOW
         reply = self.queued_replies.pop(0) if self.queued_replies else default_reply

@@ -1,9 +1,18 @@
-from sqlalchemy import delete, select
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.accounts.models import CreatorProfile, User
 from pitchfinch.accounts.schemas import PreferencesUpdate, Profile, ProfileUpdate
+
+# Built once, because every request executes it.
+USER_BY_ID = select(User).where(User.id == bindparam("user_id"))
+
+
+async def find_user(session: AsyncSession, *, user_id: UUID) -> User | None:
+    return await session.scalar(USER_BY_ID, {"user_id": user_id})
 
 
 async def get_or_create_user(session: AsyncSession, *, google_sub: str) -> User:

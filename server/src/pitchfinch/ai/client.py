@@ -33,7 +33,8 @@ def create_ai_client(settings: AiSettings) -> AiClient:
         headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else None,
         # httpx timeouts apply per operation, so `generate_reply` sets the overall deadline.
         timeout=None,
-        limits=httpx.Limits(max_connections=MAX_CONNECTIONS, max_keepalive_connections=20),
+        # An idle connection can be closed just as a request reuses it, which fails a generation.
+        limits=httpx.Limits(max_connections=MAX_CONNECTIONS, max_keepalive_connections=0),
     )
     return AiClient(http_client, model=settings.ai_model)
 

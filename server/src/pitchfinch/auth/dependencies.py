@@ -4,6 +4,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from pitchfinch.accounts.models import User
+from pitchfinch.accounts.service import find_user
 from pitchfinch.auth.errors import InvalidTokenError
 from pitchfinch.auth.identity import IdentityVerifier
 from pitchfinch.auth.tokens import decode_session_token
@@ -26,7 +27,7 @@ async def get_current_user(
     if credentials is None:
         raise InvalidTokenError("The Authorization header has no bearer token.")
     user_id = decode_session_token(token=credentials.credentials, secret=settings.session_secret)
-    user = await session.get(User, user_id)
+    user = await find_user(session, user_id=user_id)
     if user is None:
         raise InvalidTokenError("The session token's user does not exist.")
     return user

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from pitchfinch.categories import Category
 from pitchfinch.database import Base, CreationTime, UuidPrimaryKey
 
+# With these in its index, a list or search skips non-matching rows without reading the table.
+LIST_COLUMNS = ["name", "open_since", "added_at", "pro_only_until", "owner_id", "is_active"]
+
 
 class EventType(StrEnum):
     LAUNCH = "launch"
@@ -20,8 +23,8 @@ class Brand(Base):
 
     __tablename__ = "brands"
     __table_args__ = (
-        Index(None, "search_name", "id"),
-        Index(None, "category", "search_name", "id"),
+        Index(None, "search_name", "id", postgresql_include=["category", *LIST_COLUMNS]),
+        Index(None, "category", "search_name", "id", postgresql_include=LIST_COLUMNS),
         Index(
             "ix_brands_search_name_trigrams",
             "search_name",

@@ -1,5 +1,6 @@
 """Derives the stored keys by which brands are searched and identified."""
 
+import re
 import unicodedata
 from urllib.parse import urlsplit
 
@@ -15,6 +16,12 @@ def normalize_search_text(text: str) -> str:
     """Remove case, accents and repeated whitespace from `text`."""
     decomposed = unicodedata.normalize("NFKD", text).casefold()
     return " ".join(decomposed.translate(CHARACTER_REPLACEMENTS).split())
+
+
+def build_search_pattern(search_text: str) -> str:
+    """Return the LIKE pattern for names that contain `search_text`, with wildcards escaped."""
+    escaped_text = re.sub(r"[%_\\]", r"\\\g<0>", normalize_search_text(search_text))
+    return f"%{escaped_text}%"
 
 
 def get_website_key(website: str) -> str:

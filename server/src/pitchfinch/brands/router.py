@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, status
 
 from pitchfinch.auth.dependencies import CurrentUser
-from pitchfinch.brands import custom_brands, service
+from pitchfinch.brands import custom_brands, listing, service
 from pitchfinch.brands.schemas import (
     BrandDetail,
     BrandFilter,
@@ -21,7 +21,7 @@ router = APIRouter(prefix="/brands", tags=["brands"])
 async def list_brands(
     session: SessionDependency, user: CurrentUser, filters: Annotated[BrandFilter, Query()]
 ) -> BrandPage:
-    return await service.list_brands(session, user=user, filters=filters)
+    return await listing.list_brands(session, user=user, filters=filters)
 
 
 @router.get("/{id}")

@@ -2,7 +2,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select, tuple_
+from sqlalchemy import Boolean, ColumnElement, Select, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -10,9 +10,8 @@ from pitchfinch.accounts.models import User
 from pitchfinch.brands import schemas
 from pitchfinch.brands.errors import BrandNotFoundError
 from pitchfinch.brands.models import Brand, BrandContact, BrandEvent
-from pitchfinch.brands.normalization import normalize_search_text
+from pitchfinch.brands.normalization import build_search_pattern
 from pitchfinch.clock import get_current_time
-from pitchfinch.cursors import PAGE_SIZE
 from pitchfinch.entitlements.errors import ProRequiredError
 from pitchfinch.entitlements.service import has_pro
 
@@ -27,6 +26,24 @@ REFERENCE_COLUMNS = (
 )
 # Selects a row's `brand` attribute in the shape of `schemas.BrandReference`.
 BRAND_REFERENCE: Bundle[Any] = Bundle("brand", *REFERENCE_COLUMNS)
+IS_NEW = Brand.added_at > bindparam(
+    "new_since", callable_=lambda: get_current_time() - NEW_BRAND_AGE
+)
+SUMMARY_COLUMNS = (*REFERENCE_COLUMNS, Brand.open_since, IS_NEW.label("is_new"))
+# Takes the parameters of `get_visibility_parameters`.
+VISIBLE_BRANDS = select(Brand).where(
+    Brand.is_active,
+    or_(Brand.owner_id.is_(None), Brand.owner_id == bindparam("viewer_id")),
+    or_(
+        bindparam("viewer_has_pro", type_=Boolean),
+        Brand.pro_only_until.is_(None),
+        Brand.pro_only_until <= bindparam("current_time", callable_=get_current_time),
+    ),
+)
+
+
+def get_visibility_parameters(user: User) -> dict[str, object]:
+    return {"viewer_id": user.id, "viewer_has_pro": has_pro(user)}
 
 
 def select_directory_brands() -> Select[Brand]:
@@ -36,58 +53,12 @@ def select_directory_brands() -> Select[Brand]:
 
 def select_visible_brands(user: User) -> Select[Brand]:
     """Select the brands that `user` may see. Any other brand is a 404."""
-    statement = select(Brand).where(
-        Brand.is_active, or_(Brand.owner_id.is_(None), Brand.owner_id == user.id)
-    )
-    if has_pro(user):
-        return statement
-    return statement.where(
-        or_(Brand.pro_only_until.is_(None), Brand.pro_only_until <= get_current_time())
-    )
+    return VISIBLE_BRANDS.params(get_visibility_parameters(user))
 
 
 def build_name_search_condition(search_text: str) -> ColumnElement[bool]:
     """Match names that contain `search_text`, ignoring case and accents."""
-    return Brand.search_name.contains(normalize_search_text(search_text), autoescape=True)
-
-
-def build_is_new_condition() -> ColumnElement[bool]:
-    return Brand.added_at > get_current_time() - NEW_BRAND_AGE
-
-
-def select_brand_summaries(user: User) -> Select[*tuple[Any, ...]]:
-    return select_visible_brands(user).with_only_columns(
-        *REFERENCE_COLUMNS, Brand.open_since, build_is_new_condition().label("is_new")
-    )
-
-
-def build_filter_conditions(filters: schemas.BrandFilter) -> list[ColumnElement[bool]]:
-    conditions = []
-    if filters.category:
-        conditions.append(Brand.category == filters.category)
-    if filters.q:
-        conditions.append(build_name_search_condition(filters.q))
-    if filters.new:
-        conditions.append(build_is_new_condition())
-    if filters.cursor:
-        cursor = schemas.BrandCursor.decode(filters.cursor)
-        conditions.append(tuple_(Brand.search_name, Brand.id) > (cursor.search_name, cursor.id))
-    return conditions
-
-
-async def list_brands(
-    session: AsyncSession, *, user: User, filters: schemas.BrandFilter
-) -> schemas.BrandPage:
-    result = await session.execute(
-        select_brand_summaries(user)
-        .add_columns(Brand.search_name)
-        .where(*build_filter_conditions(filters))
-        .order_by(Brand.search_name, Brand.id)
-        .limit(PAGE_SIZE + 1)
-    )
-    rows = [row._asdict() for row in result]
-    next_cursor = schemas.BrandCursor.encode_next_page(rows)
-    return schemas.BrandPage(items=rows[:PAGE_SIZE], next_cursor=next_cursor)
+    return Brand.search_name.like(build_search_pattern(search_text))
 
 
 async def get_visible_brand(session: AsyncSession, *, user: User, brand_id: UUID) -> Brand:
@@ -110,8 +81,8 @@ async def get_brand_detail(
 ) -> schemas.BrandDetail:
     contact_count = select(func.count()).where(BrandContact.brand_id == brand_id).scalar_subquery()
     result = await session.execute(
-        select_brand_summaries(user)
-        .add_columns(Brand.description, Brand.website, Brand.recent_news)
+        select_visible_brands(user)
+        .with_only_columns(*SUMMARY_COLUMNS, Brand.description, Brand.website, Brand.recent_news)
         .add_columns(contact_count.label("contact_count"))
         .where(Brand.id == brand_id)
     )

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.accounts.models import User
+from pitchfinch.accounts.service import find_user
 from pitchfinch.clock import get_current_time
 from pitchfinch.entitlements.models import UsageCounter
 from pitchfinch.entitlements.schemas import Entitlement
@@ -54,7 +55,7 @@ async def set_pro_status(
     session: AsyncSession, *, user_id: UUID, is_pro: bool, expires_at: datetime | None
 ) -> None:
     """The only writer of Pro status. No production route may call it with a client's values."""
-    user = await session.get(User, user_id)
+    user = await find_user(session, user_id=user_id)
     if user is None:
         raise NotFoundError(f"No user has the id {user_id}.")
     user.is_pro = is_pro

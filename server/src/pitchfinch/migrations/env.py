@@ -5,7 +5,7 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
-from pitchfinch.database import create_database_engine
+from pitchfinch.database import create_database_engine, enable_transactions
 from pitchfinch.models import metadata
 from pitchfinch.settings import DatabaseSettings, load_settings
 
@@ -19,7 +19,7 @@ def run_migrations(connection: Connection) -> None:
 async def connect_and_migrate(database_url: str) -> None:
     engine = create_database_engine(database_url)
     try:
-        async with engine.connect() as connection:
+        async with enable_transactions(engine).connect() as connection:
             await connection.run_sync(run_migrations)
     finally:
         await engine.dispose()

@@ -1,14 +1,14 @@
-from collections.abc import Iterable
 from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import Result, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.accounts.models import User
 from pitchfinch.brands.models import Brand
-from pitchfinch.brands.service import BRAND_REFERENCE
+from pitchfinch.brands.service import REFERENCE_COLUMNS
+from pitchfinch.database import convert_to_dicts
 from pitchfinch.pipeline import schemas
 from pitchfinch.pipeline.edits import apply_deletion, apply_update
 from pitchfinch.pipeline.errors import EntryDeletedError
@@ -20,8 +20,7 @@ def select_entries_with_history(user: User) -> Select[*tuple[Any, ...]]:
     """Select one row per stage change, so that an entry and its history share a snapshot."""
     return (
         select(
-            PipelineEntry.id,
-            BRAND_REFERENCE,
+            *REFERENCE_COLUMNS,
             PipelineEntry.stage,
             PipelineEntry.note,
             PipelineEntry.deal_value,
@@ -43,15 +42,13 @@ def select_entries_with_history(user: User) -> Select[*tuple[Any, ...]]:
     )
 
 
-def group_rows_by_entry(rows: Iterable[Row[*tuple[Any, ...]]]) -> list[schemas.PipelineEntry]:
-    entries: dict[UUID, schemas.PipelineEntry] = {}
-    for row in rows:
-        if row.id not in entries:
-            values = row._asdict() | {"brand": row.brand._asdict(), "stage_changes": []}
-            entries[row.id] = schemas.PipelineEntry.model_validate(values)
-        change = schemas.StageChange(from_stage=row.from_stage, to_stage=row.to_stage, at=row.at)
-        entries[row.id].stage_changes.append(change)
-    return list(entries.values())
+def group_rows_by_entry(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """A row has the fields of a brand, an entry and a stage change. Each schema takes its own."""
+    entries_by_brand_id: dict[UUID, dict[str, Any]] = {}
+    for row in convert_to_dicts(result):
+        entry = entries_by_brand_id.setdefault(row["id"], row | {"brand": row, "stage_changes": []})
+        entry["stage_changes"].append(row)
+    return list(entries_by_brand_id.values())
 
 
 async def get_pipeline(session: AsyncSession, *, user: User) -> schemas.Pipeline:
@@ -75,7 +72,7 @@ async def update_entry(
     entries = group_rows_by_entry(rows)
     if not entries:
         raise EntryDeletedError("The entry was deleted after this mutationId was applied.")
-    return entries[0]
+    return schemas.PipelineEntry.model_validate(entries[0])
 
 
 async def delete_entry(

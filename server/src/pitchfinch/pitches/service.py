@@ -8,6 +8,7 @@ from pitchfinch.accounts.models import User
 from pitchfinch.brands.models import Brand
 from pitchfinch.brands.service import BRAND_REFERENCE
 from pitchfinch.cursors import PAGE_SIZE
+from pitchfinch.database import convert_to_dicts
 from pitchfinch.errors import NotFoundError
 from pitchfinch.pitches import schemas
 from pitchfinch.pitches.models import Pitch
@@ -50,7 +51,7 @@ async def list_pitches(
         statement = statement.where(
             tuple_(Pitch.created_at, Pitch.id) < (cursor.created_at, cursor.id)
         )
-    rows = [row._asdict() for row in await session.execute(statement)]
+    rows = convert_to_dicts(await session.execute(statement))
     next_cursor = schemas.PitchCursor.encode_next_page(rows)
     return schemas.PitchPage(items=rows[:PAGE_SIZE], next_cursor=next_cursor)
 

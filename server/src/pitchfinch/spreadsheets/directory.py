@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.brands.models import Brand, BrandContact, BrandEvent
 from pitchfinch.brands.service import select_directory_brands
-from pitchfinch.spreadsheets.schemas import DirectorySnapshot, FieldValues, ImportKind
+from pitchfinch.database import convert_to_dicts
+from pitchfinch.spreadsheets.schemas import DirectorySnapshot, ImportKind
 
 ValuesQuery = Select[*tuple[Any, ...]]
 
@@ -43,7 +44,7 @@ def build_directory_queries(kind: ImportKind) -> dict[str, ValuesQuery]:
 async def load_directory(session: AsyncSession, *, kind: ImportKind) -> DirectorySnapshot:
     queries = build_directory_queries(kind)
     return DirectorySnapshot(
-        **{name: await fetch_values(session, query) for name, query in queries.items()}
+        **{name: convert_to_dicts(await session.execute(query)) for name, query in queries.items()}
     )
 
 
@@ -56,9 +57,3 @@ async def compute_directory_checksum(session: AsyncSession, *, kind: ImportKind)
             await session.scalar(select(func.sum(func.hashtextextended(row_text, 0)))) or 0
         )
     return checksum
-
-
-async def fetch_values(session: AsyncSession, query: ValuesQuery) -> list[FieldValues]:
-    result = await session.execute(query)
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result]
