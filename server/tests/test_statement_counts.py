@@ -28,7 +28,7 @@ EXPECTED_COUNTS = {
     "update_custom_brand": 6,
     "list_contacts": 3,
     "get_spark_week": 4,
-    "generate_pitch": 12,
+    "generate_pitch": 11,
     "list_pitches": 2,
     "update_pitch": 4,
     "get_pipeline": 2,

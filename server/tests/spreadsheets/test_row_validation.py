@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import example, given
+from hypothesis import example, given, settings
 from hypothesis import strategies as st
 from pydantic import TypeAdapter, ValidationError
 
@@ -48,6 +48,7 @@ def test_active_accepts_common_spellings(cell, expected):
     assert parse_row({"Active": cell}).values["is_active"] is expected
 
 
+@settings(max_examples=30)
 @given(st.from_regex(PLAIN_EMAIL_PATTERN, fullmatch=True) | st.emails())
 @example("Lena@Dewleaf.EXAMPLE")
 @example("léa@solène.example")

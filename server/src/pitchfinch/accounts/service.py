@@ -7,8 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pitchfinch.accounts.models import CreatorProfile, User
 from pitchfinch.accounts.schemas import PreferencesUpdate, Profile, ProfileUpdate
 
-# Built once, because every request executes it.
+# Built once, because nearly every request executes them.
 USER_BY_ID = select(User).where(User.id == bindparam("user_id"))
+LOCK_USER = USER_BY_ID.with_only_columns(User.id).with_for_update(key_share=True)
+PROFILE_BY_USER_ID = (
+    select(CreatorProfile)
+    .where(CreatorProfile.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 async def find_user(session: AsyncSession, *, user_id: UUID) -> User | None:
@@ -28,11 +34,11 @@ async def get_or_create_user(session: AsyncSession, *, google_sub: str) -> User:
 
 async def lock_user(session: AsyncSession, *, user: User) -> None:
     """Serialize the transactions of `user` that check a limit or an ordering before they write."""
-    await session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+    await session.execute(LOCK_USER, {"user_id": user.id})
 
 
 async def get_profile(session: AsyncSession, *, user: User) -> Profile:
-    stored = await session.get(CreatorProfile, user.id, populate_existing=True)
+    stored = await session.scalar(PROFILE_BY_USER_ID, {"user_id": user.id})
     fields = stored or CreatorProfile(niches=[], niche_text="", platforms=[], bio="")
     return Profile(
         user_id=user.id,

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from pitchfinch.categories import Category
 from pitchfinch.database import Base, CreationTime, UuidPrimaryKey
@@ -50,6 +50,7 @@ class Brand(Base):
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
     recent_news: Mapped[str | None]
+    is_custom: Mapped[bool] = column_property(owner_id.is_not(None))
 
 
 class BrandContact(Base):

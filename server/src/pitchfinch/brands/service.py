@@ -22,7 +22,7 @@ REFERENCE_COLUMNS = (
     Brand.id,
     Brand.name,
     Brand.category,
-    Brand.owner_id.is_not(None).label("is_custom"),
+    Brand.is_custom.label("is_custom"),
 )
 # Selects a row's `brand` attribute in the shape of `schemas.BrandReference`.
 BRAND_REFERENCE: Bundle[Any] = Bundle("brand", *REFERENCE_COLUMNS)
@@ -40,6 +40,7 @@ VISIBLE_BRANDS = select(Brand).where(
         Brand.pro_only_until <= bindparam("current_time", callable_=get_current_time),
     ),
 )
+VISIBLE_BRAND_BY_ID = VISIBLE_BRANDS.where(Brand.id == bindparam("brand_id"))
 
 
 def get_visibility_parameters(user: User) -> dict[str, object]:
@@ -62,7 +63,8 @@ def build_name_search_condition(search_text: str) -> ColumnElement[bool]:
 
 
 async def get_visible_brand(session: AsyncSession, *, user: User, brand_id: UUID) -> Brand:
-    brand = await session.scalar(select_visible_brands(user).where(Brand.id == brand_id))
+    parameters = get_visibility_parameters(user) | {"brand_id": brand_id}
+    brand: Brand | None = await session.scalar(VISIBLE_BRAND_BY_ID, parameters)
     if brand is None:
         raise BrandNotFoundError
     return brand

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.accounts.models import User
@@ -12,6 +12,10 @@ from pitchfinch.entitlements.schemas import Entitlement
 from pitchfinch.errors import NotFoundError
 
 FREE_GENERATION_LIMIT = 3
+
+GENERATION_COUNT = select(UsageCounter.generations).where(
+    UsageCounter.user_id == bindparam("user_id"), UsageCounter.month == bindparam("month")
+)
 
 
 def has_pro(user: User) -> bool:
@@ -31,11 +35,8 @@ async def get_remaining_generations(session: AsyncSession, *, user: User) -> int
     """Return None for a Pro user, who has no quota."""
     if has_pro(user):
         return None
-    generation_count = await session.scalar(
-        select(UsageCounter.generations).where(
-            UsageCounter.user_id == user.id, UsageCounter.month == get_current_month()
-        )
-    )
+    parameters = {"user_id": user.id, "month": get_current_month()}
+    generation_count: int | None = await session.scalar(GENERATION_COUNT, parameters)
     return max(FREE_GENERATION_LIMIT - (generation_count or 0), 0)
 
 

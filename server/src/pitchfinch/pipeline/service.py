@@ -46,8 +46,9 @@ def group_rows_by_entry(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]
     """A row has the fields of a brand, an entry and a stage change. Each schema takes its own."""
     entries_by_brand_id: dict[UUID, dict[str, Any]] = {}
     for row in convert_to_dicts(result):
-        entry = entries_by_brand_id.setdefault(row["id"], row | {"brand": row, "stage_changes": []})
-        entry["stage_changes"].append(row)
+        if row["id"] not in entries_by_brand_id:
+            entries_by_brand_id[row["id"]] = row | {"brand": row, "stage_changes": []}
+        entries_by_brand_id[row["id"]]["stage_changes"].append(row)
     return list(entries_by_brand_id.values())
 
 

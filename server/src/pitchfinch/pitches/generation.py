@@ -15,7 +15,6 @@ from pitchfinch.pitches.models import Pitch
 from pitchfinch.pitches.prompts import build_pitch_prompt
 from pitchfinch.pitches.replies import build_signature, parse_pitch_reply
 from pitchfinch.pitches.schemas import GeneratedPitch, GenerationRequest, PitchUpdate
-from pitchfinch.pitches.service import get_pitch_response
 
 
 async def generate_pitch(
@@ -65,6 +64,15 @@ async def store_pitch(
     )
     session.add(pitch)
     await session.flush()
-    response = await get_pitch_response(session, user=user, pitch_id=pitch.id)
     remaining_generations = await get_remaining_generations(session, user=user)
-    return GeneratedPitch(**dict(response), remaining_generations=remaining_generations)
+    return GeneratedPitch(
+        id=pitch.id,
+        brand=context.brand,
+        angle=pitch.angle,
+        tone=pitch.tone,
+        subject=pitch.subject,
+        body=pitch.body,
+        created_at=pitch.created_at,
+        follow_up_to_pitch_id=pitch.follow_up_to_pitch_id,
+        remaining_generations=remaining_generations,
+    )

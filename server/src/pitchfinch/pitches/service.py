@@ -56,11 +56,6 @@ async def list_pitches(
     return schemas.PitchPage(items=rows[:PAGE_SIZE], next_cursor=next_cursor)
 
 
-async def get_pitch_response(session: AsyncSession, *, user: User, pitch_id: UUID) -> schemas.Pitch:
-    result = await session.execute(select_pitch_responses(user).where(Pitch.id == pitch_id))
-    return schemas.Pitch.model_validate(result.one())
-
-
 async def get_brand_pitch(
     session: AsyncSession, *, user: User, brand_id: UUID, pitch_id: UUID
 ) -> Pitch:
@@ -82,4 +77,5 @@ async def update_pitch(
         raise NotFoundError("The pitch does not exist.")
     pitch.subject = update.subject
     pitch.body = update.body
-    return await get_pitch_response(session, user=user, pitch_id=pitch_id)
+    result = await session.execute(select_pitch_responses(user).where(Pitch.id == pitch_id))
+    return schemas.Pitch.model_validate(result.one())

@@ -1,7 +1,6 @@
 """Decides what each row of an event file changes."""
 
 from collections import defaultdict
-from contextlib import suppress
 from datetime import date, timedelta
 from itertools import chain
 from uuid import UUID
@@ -33,6 +32,14 @@ SAME_EVENT_INTERVAL = timedelta(days=90)
 EventKey = tuple[UUID, str]
 
 
+def parse_website_key(reference: str) -> str | None:
+    """Return None if `reference`, a brand's name or website, is not a web address."""
+    try:
+        return get_website_key(normalize_web_url(reference))
+    except ValueError:
+        return None
+
+
 class BrandIndex:
     """Finds directory brands by website or by name."""
 
@@ -43,10 +50,8 @@ class BrandIndex:
             self.ids_by_search_name[brand["search_name"]].append(brand["id"])
 
     def find_ids(self, reference: str) -> list[UUID]:
-        with suppress(ValueError):
-            website_key = get_website_key(normalize_web_url(reference))
-            if website_key in self.ids_by_website_key:
-                return [self.ids_by_website_key[website_key]]
+        if brand_id := self.ids_by_website_key.get(parse_website_key(reference)):
+            return [brand_id]
         return self.ids_by_search_name.get(normalize_search_text(reference), [])
 
 

@@ -27,13 +27,15 @@ def format_brands_csv(directory: DirectorySnapshot) -> bytes:
 
 def format_cell(value: object) -> str:
     match value:
+        case Category():
+            return value.capitalize()
+        case str():
+            return escape_formula(value)
         case None:
             return ""
         case bool():
             return "yes" if value else "no"
-        case Category():
-            return value.capitalize()
         case datetime():
             return value.date().isoformat() if value.time() == time.min else value.isoformat()
         case _:
-            return escape_formula(str(value))
+            return str(value)

@@ -7,6 +7,8 @@ from enum import StrEnum
 from functools import cached_property
 from typing import Any
 
+from sqlalchemy import Select
+
 from pitchfinch.brands.models import Brand
 from pitchfinch.database import Base
 
@@ -90,6 +92,7 @@ class ImportPlan:
 
     source: ParsedFile
     pro_only_days: int | None
+    referenced_brands: Select[Brand]
     directory_checksum: int
     changes: ChangeSet
 

@@ -5,8 +5,13 @@ from importlib.resources import files
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pitchfinch.brands.service import select_directory_brands
 from pitchfinch.spreadsheets.brand_changes import compute_brand_changes
-from pitchfinch.spreadsheets.directory import compute_directory_checksum, load_directory
+from pitchfinch.spreadsheets.directory import (
+    compute_directory_checksum,
+    load_directory,
+    select_referenced_brands,
+)
 from pitchfinch.spreadsheets.event_changes import compute_event_changes
 from pitchfinch.spreadsheets.export import format_brands_csv
 from pitchfinch.spreadsheets.parsing import parse_file
@@ -43,11 +48,14 @@ async def apply_import(
 ) -> ImportPlan:
     """Write the valid rows of `plan` and return the actual outcome. The caller commits.
 
-    Other imports wait for this transaction. If the directory has changed since `plan` was made,
-    the rows are compared with it again.
+    Other imports wait for this transaction. If the file's brands have changed since `plan` was
+    made, the rows are compared with them again.
     """
     await acquire_import_lock(session)
-    if await compute_directory_checksum(session, kind=plan.kind) != plan.directory_checksum:
+    checksum = await compute_directory_checksum(
+        session, kind=plan.kind, brands=plan.referenced_brands
+    )
+    if checksum != plan.directory_checksum:
         plan = await build_plan(session, source=plan.source, pro_only_days=plan.pro_only_days)
     await write_changes(session, changes=plan.changes, report_progress=report_progress)
     return plan
@@ -55,7 +63,9 @@ async def apply_import(
 
 async def export_brands(session: AsyncSession) -> bytes:
     """Return the directory as UTF-8 CSV in the import's columns, with one row per contact."""
-    directory = await load_directory(session, kind=ImportKind.BRANDS)
+    directory = await load_directory(
+        session, kind=ImportKind.BRANDS, brands=select_directory_brands()
+    )
     return await asyncio.to_thread(format_brands_csv, directory)
 
 
@@ -67,13 +77,14 @@ def read_template(kind: ImportKind) -> bytes:
 async def build_plan(
     session: AsyncSession, *, source: ParsedFile, pro_only_days: int | None
 ) -> ImportPlan:
+    brands = await asyncio.to_thread(select_referenced_brands, source)
     # The checksum comes first, so that an edit between the two queries invalidates the plan.
-    checksum = await compute_directory_checksum(session, kind=source.kind)
-    directory = await load_directory(session, kind=source.kind)
+    checksum = await compute_directory_checksum(session, kind=source.kind, brands=brands)
+    directory = await load_directory(session, kind=source.kind, brands=brands)
     if source.kind is ImportKind.BRANDS:
         changes = await asyncio.to_thread(
             compute_brand_changes, source.rows, directory, pro_only_days
         )
     else:
         changes = await asyncio.to_thread(compute_event_changes, source.rows, directory)
-    return ImportPlan(source, pro_only_days, checksum, changes)
+    return ImportPlan(source, pro_only_days, brands, checksum, changes)
