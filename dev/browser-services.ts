@@ -8,7 +8,13 @@
  * - `dev.permissions`: "denied"
  */
 import { unavailableBilling } from '@/src/services/device/billing';
-import type { Billing, Connectivity, Services, TokenStorage } from '@/src/services/interfaces';
+import type {
+  Billing,
+  Connectivity,
+  ImageCapture,
+  Services,
+  TokenStorage,
+} from '@/src/services/interfaces';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureRef } from 'react-native-view-shot';
 
@@ -47,6 +53,19 @@ const connectivity: Connectivity = {
   },
 };
 
+/** Captures a copy of `view`, because a scaled ancestor makes the web renderer misplace text. */
+const capturePng: ImageCapture['capturePng'] = async (view, size) => {
+  if (!(view instanceof HTMLElement)) throw new TypeError('view is not an HTML element.');
+  const copy = view.cloneNode(true) as HTMLElement;
+  Object.assign(copy.style, { position: 'fixed', top: '0', left: '0', zIndex: '-1' });
+  document.getElementById('root')?.prepend(copy);
+  try {
+    return await captureRef(copy, { ...size, format: 'png', result: 'data-uri' });
+  } finally {
+    copy.remove();
+  }
+};
+
 function createBrowserBilling(apiUrl: string): Billing {
   if (localStorage.getItem('dev.billing') === 'unavailable') return unavailableBilling;
   const billing = createFakeBilling({
@@ -77,7 +96,7 @@ export function createBrowserServices(): Services {
       subscribeToReminderTaps: () => () => {},
     },
     imageCapture: {
-      capturePng: (view, size) => captureRef(view, { ...size, format: 'png', result: 'data-uri' }),
+      capturePng,
     },
     sharing: {
       sharePng: (uri) => downloadFile('win.png', uri),

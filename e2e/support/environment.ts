@@ -5,6 +5,8 @@ export const API_PORT = Number(process.env.E2E_API_PORT ?? 8091);
 export const APP_PORT = 8090;
 export const API_URL = `http://localhost:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
+export const OUTPUT_DIRECTORY = `test-results/${API_PORT}`;
+export const BUNDLE_FILE = `${OUTPUT_DIRECTORY}/app.bundle.js`;
 
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? '')

@@ -1,0 +1,38 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+
+import { getButton, getField, openBrandScreen, signInNewCreator } from '../support/app';
+import { test } from '../support/fixtures';
+import { LONG_BRAND_NAME, LONG_CAPTION, LONG_PROFILE } from '../support/sample-data';
+
+/** Reads the dimensions from the IHDR chunk, which starts every PNG file. */
+function readPngHeader(file: Buffer) {
+  return {
+    format: file.toString('ascii', 1, 4),
+    width: file.readUInt32BE(16),
+    height: file.readUInt32BE(20),
+  };
+}
+
+const CASES = [
+  { label: 'short', brandName: 'Dewleaf Skin', profile: {}, caption: 'Three winter videos' },
+  { label: 'long', brandName: LONG_BRAND_NAME, profile: LONG_PROFILE, caption: LONG_CAPTION },
+];
+
+for (const { label, brandName, profile, caption } of CASES) {
+  test(`Share produces a 1080×1350 PNG with ${label} names`, async ({ page }, testInfo) => {
+    const creator = await signInNewCreator(page, { profile });
+    await creator.updateEntry(brandName, { stage: 'won' });
+    await openBrandScreen(page, creator, 'win', brandName);
+    await getField(page, 'Caption (optional)').fill(caption);
+
+    const download = page.waitForEvent('download');
+    await getButton(page, 'Share').click();
+
+    const filePath = testInfo.outputPath('win.png');
+    await (await download).saveAs(filePath);
+    const header = readPngHeader(await readFile(filePath));
+    expect(header).toEqual({ format: 'PNG', width: 1080, height: 1350 });
+  });
+}
