@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import re
 import socket
 import sys
 from asyncio.subprocess import PIPE, STDOUT, Process
@@ -17,6 +18,7 @@ from dev.polling import wait_until
 from pitchfinch.settings import ProductionSettings
 
 SETTING_NAMES = {name.upper() for name in ProductionSettings.model_fields}
+BASE_URL_PATTERN = re.compile(r"Uvicorn running on (\S+)")
 
 
 @dataclass(frozen=True)
@@ -98,27 +100,34 @@ async def run_server(
     environment: PythonEnvironment = CHECKOUT,
 ) -> AsyncIterator[Server]:
     """Provide the server once it responds, and send SIGTERM afterwards."""
-    port = str(find_free_port())
     with log_path.open("wb") as log:
         process = await start_program(
-            [*arguments, "--port", port], settings, environment=environment, output=log
+            [*arguments, "--port", "0"], settings, environment=environment, output=log
         )
     try:
-        async with create_loopback_client(f"http://127.0.0.1:{port}") as client:
-            server = Server(process, client, log_path)
-            await wait_until(lambda: is_listening(server))
-            yield server
+        base_url = await wait_until(lambda: read_base_url(process, log_path))
+        async with create_loopback_client(base_url) as client:
+            await wait_until(lambda: is_listening(client))
+            yield Server(process, client, log_path)
     finally:
         with suppress(ProcessLookupError):
             process.terminate()
         await process.wait()
 
 
-async def is_listening(server: Server) -> bool:
-    if server.process.returncode is not None:
-        raise RuntimeError(f"The server exited during start-up:\n{server.log_path.read_text()}")
+async def read_base_url(process: Process, log_path: Path) -> str:
+    """Return an empty string until the server has logged the port that the system gave it."""
+    log_text = await asyncio.to_thread(log_path.read_text)
+    if process.returncode is not None:
+        raise RuntimeError(f"The server exited during start-up:\n{log_text}")
+    match = BASE_URL_PATTERN.search(log_text)
+    return match[1] if match else ""
+
+
+async def is_listening(client: httpx.AsyncClient) -> bool:
+    """With `--workers`, Uvicorn logs its address before any worker listens."""
     try:
-        await server.client.get("/health")
+        await client.get("/health")
     except httpx.ConnectError:
         return False
     return True

@@ -28,9 +28,8 @@ PAGE_PATHS = (
 @pytest.fixture(scope="module")
 async def wheel_path(tmp_path_factory):
     output_directory = tmp_path_factory.mktemp("dist")
-    await run_command(
-        sys.executable, "-m", "build", "--wheel", "--outdir", output_directory, SERVER_DIRECTORY
-    )
+    options = ["--wheel", "--no-isolation", "--outdir", output_directory]
+    await run_command(sys.executable, "-m", "build", *options, SERVER_DIRECTORY)
     return next(output_directory.glob("*.whl"))
 
 
@@ -110,6 +109,7 @@ async def test_restored_backup_serves_the_same_data(
         empty_database_url,
         dump_path,
     )
+    await run_postgres_program("vacuumdb", "--analyze", empty_database_url)
 
     restored_client = set_session_token((await start_server()).client, user)
     for path in ("/brands", "/pitches", "/pipeline"):

@@ -39,7 +39,9 @@ async def test_session_is_valid_after_89_days(client):
     assert response.status_code == 200
 
 
-async def test_session_expires_after_90_days(client):
+async def test_session_in_use_expires_after_90_days(client):
+    (await client.get("/profile")).raise_for_status()
+
     with time_machine.travel(get_current_time() + timedelta(days=90, seconds=1)):
         response = await client.get("/profile")
 

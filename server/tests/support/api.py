@@ -31,8 +31,8 @@ async def list_items(client, path, **parameters):
     return response.raise_for_status().json()["items"]
 
 
-async def list_all_pages(client, path):
-    pages = [(await client.get(path)).json()]
+async def list_all_pages(client, path, **parameters):
+    pages = [(await client.get(path, params=parameters)).json()]
     while cursor := pages[-1]["nextCursor"]:
-        pages.append((await client.get(path, params={"cursor": cursor})).json())
+        pages.append((await client.get(path, params=parameters | {"cursor": cursor})).json())
     return [page["items"] for page in pages]

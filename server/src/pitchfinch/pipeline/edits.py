@@ -98,7 +98,7 @@ async def apply_deletion(
         if entry.updated_at > deleted_at:
             raise EntryChangedError("The entry has an edit later than updatedAt.")
         await session.delete(entry)
-    # Recorded without an entry too, since the edit that creates it may still be on its way.
+    # Recorded without an entry too, since the edit that creates it may arrive later.
     # Selecting from `brands` inserts nothing for an unknown `brand_id`.
     tombstone = select(literal(user.id), Brand.id, literal(deleted_at)).where(Brand.id == brand_id)
     await session.execute(

@@ -50,7 +50,7 @@ async def start_weekly_job(
     ai_client: AiClientDependency,
     tasks: BackgroundTasks,
 ) -> Response:
-    # The page then shows the progress of the run that is already under way.
+    # The page then shows the progress of the run that is already executing.
     with suppress(JobAlreadyRunningError):
         run_id = await create_job_run(session, kind=JobKind.SPARKS)
         tasks.add_task(execute_weekly_job, session_factory, ai_client=ai_client, run_id=run_id)

@@ -29,7 +29,10 @@ def recreate_indexes(covered_columns: tuple[str, ...]) -> None:
 
 def upgrade() -> None:
     recreate_indexes(LIST_COLUMNS)
+    # With the default of 100 samples, the estimate for a search is often off by a factor of 100.
+    op.execute("ALTER TABLE brands ALTER COLUMN search_name SET STATISTICS 1000")
 
 
 def downgrade() -> None:
+    op.execute("ALTER TABLE brands ALTER COLUMN search_name SET STATISTICS -1")
     recreate_indexes(())
