@@ -20,7 +20,6 @@ const lightColors = {
   success: '#166534',
   warning: '#92400e',
   danger: '#b91c1c',
-  pressed: 'rgba(15, 23, 42, 0.08)',
   backdrop: 'rgba(15, 23, 42, 0.6)',
   shadow: 'rgba(30, 64, 175, 0.06)',
 };
@@ -43,7 +42,6 @@ const darkColors: Colors = {
   success: '#86efac',
   warning: '#fcd34d',
   danger: '#fca5a5',
-  pressed: 'rgba(248, 250, 252, 0.1)',
   backdrop: 'rgba(2, 6, 23, 0.7)',
   shadow: 'rgba(0, 0, 0, 0)',
 };
@@ -109,7 +107,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const SCREEN_PADDING = SPACING.xl;
 export const CARD_PADDING = SPACING.lg;
 
-export const RADII = { small: 10, control: 14, card: 20, sheet: 28, full: 999 } as const;
+export const RADII = { control: 14, card: 20, sheet: 28, full: 999 } as const;
 
 export const SIZES = { control: 48, touchTarget: 44 } as const;
 

@@ -1,1 +1,1 @@
-module.exports = () => globalThis.stopDevServers();
+module.exports = () => Promise.all(globalThis.devServers.map((server) => server.stop()));

@@ -10,3 +10,9 @@ for (const name of [
 }
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+
+// The real `createURL` reads the scheme from the native manifest.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `pitchfinch://${path}`,
+}));

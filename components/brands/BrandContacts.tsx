@@ -18,7 +18,7 @@ function ContactCard({ brand }: { brand: BrandDetail }): ReactNode {
   const query = useContacts(brand.id);
   const copyText = useCopyText();
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<RowCardSkeleton rowCount={1} />} />;
+    return <QueryFallback isCompact query={query} skeleton={<RowCardSkeleton rowCount={1} />} />;
   }
   return (
     <RowCard>

@@ -68,7 +68,7 @@ export function BrandList({ onSelect, onAddCustomBrand }: BrandListProps): React
           onSearch={(searchText) => changeFilter({ searchText })}
         />
         <BrandFilterChips filter={filter} onChange={changeFilter} />
-        <OfflineBanner />
+        {brands && <OfflineBanner />}
       </View>
       <VirtualList
         scrollResetKey={filter}

@@ -15,7 +15,7 @@ export function BrandBadge({ brand }: { brand: BrandSummary }): ReactNode {
   const { t } = useTranslation();
   const entry = useEntry(brand.id);
   if (entry) return <StagePill entry={entry} />;
-  return brand.isNew && <Pill tint="gold" label={t('brands.new')} />;
+  return brand.isNew && !brand.isCustom && <Pill tint="gold" label={t('brands.new')} />;
 }
 
 interface BrandRowProps {

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { BrandReference } from '@/src/api/types';
 import { getErrorMessage } from '@/src/hooks/error-messages';
+import { openTab } from '@/src/hooks/navigation';
 import { useDeleteCustomBrand } from '@/src/hooks/use-custom-brands';
 import { useFeedback } from '@/src/hooks/use-feedback';
 import { useEntry } from '@/src/hooks/use-pipeline';
@@ -47,7 +48,7 @@ export function CustomBrandMenu({ brand }: { brand: BrandReference }): ReactNode
       await deleteBrand.mutateAsync();
       showSnackbar({ text: t('brands.deleted') });
       // The screens below may show the deleted brand's entry.
-      if (router.canDismiss()) router.dismissAll();
+      openTab('/brands');
     } catch (error) {
       showSnackbar({ text: getErrorMessage(error) });
     }

@@ -11,7 +11,8 @@ import { RouteSheet } from '@/components/ui/RouteSheet';
 import { Text } from '@/components/ui/Text';
 import { SCREEN_PADDING, SPACING } from '@/constants/tokens';
 import { navigateBack } from '@/src/hooks/navigation';
-import { useIsPro } from '@/src/hooks/use-entitlement';
+import { useEntitlement } from '@/src/hooks/use-entitlement';
+import { formatDay } from '@/src/lib/date-formatting';
 
 import { BenefitList } from './BenefitList';
 import { PurchasePanel } from './PurchasePanel';
@@ -19,7 +20,8 @@ import { PurchasePanel } from './PurchasePanel';
 export function PaywallSheet(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isPro = useIsPro();
+  const { data: entitlement } = useEntitlement();
+  const isPro = entitlement?.pro;
   return (
     <RouteSheet>
       <BottomSheetScrollView
@@ -40,6 +42,11 @@ export function PaywallSheet(): ReactNode {
           <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
             {isPro ? t('paywall.successTitle') : t('paywall.title')}
           </Text>
+          {entitlement?.remainingGenerations === 0 && entitlement.resetsAt && (
+            <Text variant="secondary" color="textSecondary">
+              {t('paywall.quotaUsed', { date: formatDay(entitlement.resetsAt) })}
+            </Text>
+          )}
         </Column>
         <BenefitList />
         {isPro ? <Button label={t('common.continue')} onPress={navigateBack} /> : <PurchasePanel />}

@@ -38,7 +38,7 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
             onPress={() => onSelect(plan)}
             style={[styles.plan, isSelected && styles.selected]}
           >
-            <Row isSpread isWrapping gap="xs">
+            <Row isSpread isWrapping gap="xs" style={styles.name}>
               <Text variant="bodyStrong">{t(`paywall.periods.${plan.period}.name`)}</Text>
               {percent > 0 && <Pill tint="green" label={t('paywall.saving', { percent })} />}
             </Row>
@@ -66,5 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  name: { flexGrow: 1, alignContent: 'flex-start' },
   selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
 }));

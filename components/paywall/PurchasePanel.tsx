@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { navigateBack } from '@/src/hooks/navigation';
-import { useBillingPlans, useBillingRequest } from '@/src/hooks/use-billing';
+import { type BillingRequest, useBillingPlans, useBillingRequest } from '@/src/hooks/use-billing';
 import type { BillingPlan } from '@/src/services/interfaces';
 
 import { PlanPicker } from './PlanPicker';
@@ -47,24 +47,38 @@ function PlanOffer({
   const request = useBillingRequest();
   const [plan, setPlan] = useState(defaultPlan);
   const pendingKind = request.isPending && request.variables.kind;
+  const [hasPaid, setHasPaid] = useState(false);
+  // After a payment, the main button must not invite a second one.
+  const mainRequest: BillingRequest = hasPaid
+    ? { kind: 'restore' }
+    : { kind: 'purchase', planId: plan.id };
+
+  async function sendRequest(billingRequest: BillingRequest): Promise<void> {
+    // `OutcomeBanner` reports a failure.
+    const outcome = await request.mutateAsync(billingRequest).catch(() => null);
+    if (outcome === 'unconfirmed') setHasPaid(true);
+  }
+
   return (
     <>
       <PlanPicker plans={plans} selectedPlan={plan} onSelect={setPlan} />
       <OutcomeBanner request={request} />
       <Button
-        label={t('paywall.purchase')}
-        isLoading={pendingKind === 'purchase'}
-        isDisabled={pendingKind === 'restore'}
-        onPress={() => request.mutateAsync({ kind: 'purchase', planId: plan.id }).catch(() => {})}
+        label={t(`paywall.${mainRequest.kind}`)}
+        isLoading={pendingKind === mainRequest.kind}
+        isDisabled={request.isPending && pendingKind !== mainRequest.kind}
+        onPress={() => sendRequest(mainRequest)}
       />
       <Text variant="caption" color="textMuted" isCentered>
         {t(`paywall.periods.${plan.period}.renewal`, { price: plan.formattedPrice })}
       </Text>
       <LegalLinks>
-        <TextButton
-          label={pendingKind === 'restore' ? t('paywall.restoring') : t('paywall.restore')}
-          onPress={() => request.isPending || request.mutate({ kind: 'restore' })}
-        />
+        {!hasPaid && (
+          <TextButton
+            label={pendingKind === 'restore' ? t('paywall.restoring') : t('paywall.restore')}
+            onPress={() => request.isPending || sendRequest({ kind: 'restore' })}
+          />
+        )}
       </LegalLinks>
     </>
   );

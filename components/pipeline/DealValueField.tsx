@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
-import { COMMON_CURRENCIES } from '@/constants/currencies';
 import type { PipelineEntry } from '@/src/api/types';
 import { useAutosave } from '@/src/hooks/use-autosave';
 import { useEntryActions } from '@/src/hooks/use-entry-actions';
@@ -27,6 +26,7 @@ export function DealValueField({ entry }: { entry: PipelineEntry }): ReactNode {
     (text) =>
       isValidAmount(text) && updateEntry(entry.brand, { dealValue: parseAmount(text), currency }),
   );
+  const currencyNames = t('currencies', { returnObjects: true });
   const dealValue = parseAmount(value);
   const isValid = isValidAmount(value);
 
@@ -44,7 +44,7 @@ export function DealValueField({ entry }: { entry: PipelineEntry }): ReactNode {
         returnKeyType="done"
         trailing={
           <TextButton
-            icon="chevron-down"
+            trailingIcon="chevron-down"
             label={currency}
             accessibilityLabel={t('pipeline.changeCurrency', { currency })}
             onPress={() => setIsChoosingCurrency(true)}
@@ -56,8 +56,9 @@ export function DealValueField({ entry }: { entry: PipelineEntry }): ReactNode {
           title={t('pipeline.currency')}
           onClose={() => setIsChoosingCurrency(false)}
           optionGroups={[
-            [...new Set([localCurrency, currency, ...COMMON_CURRENCIES])].map((code) => ({
+            [...new Set([localCurrency, currency, ...Object.keys(currencyNames)])].map((code) => ({
               title: code,
+              subtitle: currencyNames[code],
               isSelected: code === currency,
               onSelect: () =>
                 updateEntry(entry.brand, { dealValue: entry.dealValue, currency: code }),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BrandTile } from '@/components/brands/BrandTile';
 import { Card } from '@/components/ui/Card';
@@ -8,13 +8,14 @@ import { RowContent } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { CARD_PADDING, SPACING } from '@/constants/tokens';
+import { CARD_PADDING, RADII, SPACING } from '@/constants/tokens';
 import type { PipelineEntry } from '@/src/api/types';
 import { openEntry } from '@/src/hooks/navigation';
 import { i18n } from '@/src/i18n';
 import { countDaysAgo, formatDay } from '@/src/lib/date-formatting';
 import { getStageDate } from '@/src/lib/follow-ups';
 import { formatMoney } from '@/src/lib/number-formatting';
+import { createStyles } from '@/src/theme/use-theme';
 
 import { EntryMenu } from './EntryMenu';
 import { SyncStatus } from './SyncStatus';
@@ -43,10 +44,15 @@ export function EntryCard({
   children?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { brand } = entry;
   return (
     <Card style={styles.card} testID={`entry-${brand.name}`}>
-      <Touchable onPress={() => openEntry(brand.id)} style={styles.content}>
+      <Touchable
+        onPress={() => openEntry(brand.id)}
+        style={styles.content}
+        pressedStyle={styles.pressed}
+      >
         <RowContent
           leading={<BrandTile brand={brand} />}
           title={brand.name}
@@ -70,10 +76,11 @@ export function EntryCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { padding: 0, gap: 0 },
   content: { padding: CARD_PADDING, gap: 10 },
+  pressed: { borderRadius: RADII.card, backgroundColor: colors.inset },
   menuSpace: { width: SPACING.xl },
   menu: { position: 'absolute', top: CARD_PADDING, right: SPACING.xs },
   actions: { paddingHorizontal: CARD_PADDING, paddingBottom: CARD_PADDING, marginTop: -SPACING.xs },
-});
+}));

@@ -95,13 +95,13 @@ export function EntryScreen({ brandId }: { brandId: string }): ReactNode {
         <StageControls entry={entry} />
         {isWon && <DealValueField entry={entry} />}
         <NoteField entry={entry} />
+        <SyncStatus brandId={brandId} />
         <Section title={t('pipeline.pitches')}>
           <LinkedPitches entry={entry} />
         </Section>
         <Section title={t('pipeline.history')}>
           <StageHistory stageChanges={entry.stageChanges} />
         </Section>
-        <SyncStatus brandId={brandId} />
       </ScrollContent>
     </Screen>
   );

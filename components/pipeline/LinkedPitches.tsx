@@ -15,7 +15,8 @@ export function LinkedPitches({ entry }: { entry: PipelineEntry }): ReactNode {
   const { t } = useTranslation();
   const { pitches, query } = usePitches(entry.brand.id);
   const { composeForBrand } = useComposerLauncher();
-  if (!pitches) return <QueryFallback query={query} skeleton={<RowCardSkeleton rowCount={1} />} />;
+  if (!pitches)
+    return <QueryFallback isCompact query={query} skeleton={<RowCardSkeleton rowCount={1} />} />;
   return (
     <RowCard>
       {pitches.map((pitch) => (

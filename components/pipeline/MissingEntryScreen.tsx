@@ -3,12 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
+import { Column } from '@/components/ui/Layout';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
+import { RowCardSkeleton, RowSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { navigateBack } from '@/src/hooks/navigation';
 import { usePipelineQuery } from '@/src/hooks/use-pipeline';
 
-import { EntryListSkeleton } from './EntryListSkeleton';
+function EntrySkeleton(): ReactNode {
+  return (
+    <Column gap="lg">
+      <RowSkeleton />
+      <Skeleton height={50} />
+      <Skeleton height={88} />
+      <RowCardSkeleton rowCount={2} />
+    </Column>
+  );
+}
 
 /** Shown while the pipeline loads, or when it has no entry for the requested brand. */
 export function MissingEntryScreen(): ReactNode {
@@ -26,7 +37,7 @@ export function MissingEntryScreen(): ReactNode {
           <Button label={t('common.goBack')} onPress={navigateBack} />
         </MessageCard>
       ) : (
-        <QueryFallback query={query} skeleton={<EntryListSkeleton />} />
+        <QueryFallback query={query} skeleton={<EntrySkeleton />} />
       )}
     </FallbackScreen>
   );

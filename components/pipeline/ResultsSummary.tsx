@@ -7,12 +7,18 @@ import type { PipelineEntry } from '@/src/api/types';
 import { formatMoney } from '@/src/lib/number-formatting';
 import { calculateReplyRate, sumWonAmounts } from '@/src/lib/pipeline-results';
 
+/** More currencies than this would make the fixed header too tall. */
+const MAX_AMOUNT_COUNT = 3;
+
 export function ResultsSummary({ entries }: { entries: PipelineEntry[] }): ReactNode {
   const { t } = useTranslation();
   const replyRate = calculateReplyRate(entries);
   const amounts = sumWonAmounts(entries).map(({ amount, currency }) =>
     formatMoney(amount, currency),
   );
+  const count = amounts.length - MAX_AMOUNT_COUNT;
+  const shownAmounts = amounts.slice(0, MAX_AMOUNT_COUNT);
+  if (count > 0) shownAmounts.push(t('pipeline.moreCurrencies', { count }));
   return (
     <Column style={{ alignItems: 'flex-end', maxWidth: '55%' }}>
       {amounts.length > 0 && (
@@ -22,7 +28,7 @@ export function ResultsSummary({ entries }: { entries: PipelineEntry[] }): React
           maxFontSizeMultiplier={1.4}
           style={{ textAlign: 'right' }}
         >
-          {t('pipeline.amountWon', { amount: amounts.join(' + ') })}
+          {t('pipeline.amountWon', { amount: shownAmounts.join(' + ') })}
         </Text>
       )}
       {replyRate !== null && (

@@ -7,8 +7,6 @@ import { openEntry } from '@/src/hooks/navigation';
 import { useEntryActions } from '@/src/hooks/use-entry-actions';
 import { useEntry } from '@/src/hooks/use-pipeline';
 
-import { STAGE_ICONS } from './stage-icons';
-
 /** Saves `brand`. Once it has an entry, shows the stage and opens that entry. */
 export function SaveBrandButton({
   brand,
@@ -38,8 +36,8 @@ export function SaveBrandButton({
     <Button
       isFlexible
       variant="secondary"
-      icon={entry.archiveReason ? 'archive' : STAGE_ICONS[entry.stage]}
-      label={stage}
+      icon="layers-outline"
+      label={t('pipeline.inStage', { stage })}
       accessibilityLabel={t('pipeline.openEntry', { stage })}
       onPress={() => openEntry(brand.id)}
     />

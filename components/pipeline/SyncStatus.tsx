@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/src/hooks/use-connection';
-import { useHasQueuedEdits } from '@/src/hooks/use-queue';
+import { useHasUnsyncedEdits } from '@/src/hooks/use-queue';
 
 function UnsyncedNotice(): ReactNode {
   const { t } = useTranslation();
@@ -22,5 +22,5 @@ function UnsyncedNotice(): ReactNode {
 
 /** Marks an entry whose edits the server has not yet acknowledged. */
 export function SyncStatus({ brandId }: { brandId: string }): ReactNode {
-  return useHasQueuedEdits(brandId) && <UnsyncedNotice />;
+  return useHasUnsyncedEdits(brandId) && <UnsyncedNotice />;
 }

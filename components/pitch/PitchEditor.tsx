@@ -39,33 +39,30 @@ export function PitchEditor({
   const title = pitch.followUpToPitchId ? t('pitch.followUpEditorTitle') : t('pitch.editorTitle');
 
   const footer = (
-    <>
-      <GenerationErrorBanner error={generation.error} />
-      <Row gap="md" isWrapping>
-        {delivery.status === 'unsent' && (
-          <Button
-            isFlexible
-            variant="secondary"
-            label={delivery.markLabel}
-            onPress={delivery.markAsSent}
-          />
-        )}
-        {delivery.status === 'sent' && (
-          <Button
-            isFlexible
-            variant="secondary"
-            label={t('pitch.viewInPipeline')}
-            onPress={() => openEntry(brand.id)}
-          />
-        )}
+    <Row gap="md" isWrapping>
+      {delivery.status === 'unsent' && (
         <Button
           isFlexible
-          icon="mail"
-          label={t('pitch.openMailApp')}
-          onPress={() => delivery.openMailApp(recipientRef.current, textRef.current)}
+          variant="secondary"
+          label={delivery.markLabel}
+          onPress={delivery.markAsSent}
         />
-      </Row>
-    </>
+      )}
+      {delivery.status === 'sent' && (
+        <Button
+          isFlexible
+          variant="secondary"
+          label={t('pitch.viewInPipeline')}
+          onPress={() => openEntry(brand.id)}
+        />
+      )}
+      <Button
+        isFlexible
+        icon="mail"
+        label={t('pitch.openMailApp')}
+        onPress={() => delivery.openMailApp(recipientRef.current, textRef.current)}
+      />
+    </Row>
   );
 
   return (
@@ -73,7 +70,6 @@ export function PitchEditor({
       isTab
       header={<TitleHeader label={brand.name} title={title} trailing={<QuotaPill />} />}
       footer={footer}
-      hasFooterBorder
     >
       <ScrollContent>
         <Row isSpread gap="lg">
@@ -91,6 +87,7 @@ export function PitchEditor({
           <EmailText key={pitch.id} pitch={pitch} valueRef={textRef} />
         </RowCard>
         <OfflineBanner title={t('common.needsConnection')} />
+        <GenerationErrorBanner error={generation.error} />
         <Row gap="md" isWrapping>
           <Button
             isFlexible

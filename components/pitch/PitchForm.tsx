@@ -44,6 +44,7 @@ function DraftBrandCard({ draft }: { draft: DraftSettings }): ReactNode {
         leading={<BrandTile brand={brand} />}
         title={brand.name}
         subtitle={getSubtitle()}
+        subtitleLineCount={1}
         trailing={
           <TextButton
             label={t('pitch.change')}
@@ -56,15 +57,18 @@ function DraftBrandCard({ draft }: { draft: DraftSettings }): ReactNode {
   );
 }
 
-function AngleField({ brandId }: { brandId: string }): ReactNode {
+function AngleField({ draft }: { draft: DraftSettings }): ReactNode {
   const { t } = useTranslation();
+  const brandId = draft.brand.id;
   const angle = useDraftText(brandId, 'angle') ?? '';
   const updateDraft = useUpdateDraft(brandId);
   return (
     <TextField
       multiline
       label={t('pitch.angle')}
-      placeholder={t('pitch.anglePlaceholder')}
+      placeholder={
+        draft.followUpToPitchId ? t('pitch.followUpAnglePlaceholder') : t('pitch.anglePlaceholder')
+      }
       hint={`${countCodePoints(angle)}/${MAX_LENGTHS.angle}`}
       maxCodePoints={MAX_LENGTHS.angle}
       value={angle}
@@ -106,7 +110,7 @@ export function PitchForm({
       <ScrollContent>
         <OfflineBanner title={t('common.needsConnection')} />
         <DraftBrandCard draft={draft} />
-        <AngleField brandId={draft.brand.id} />
+        <AngleField draft={draft} />
         <Field label={t('pitch.tone')}>
           <SegmentedControl
             label={t('pitch.tone')}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -65,6 +66,7 @@ function PlatformCard({ name, index }: { name: PlatformName; index: number }): R
             label={t(`profile.form.${handleKind}`)}
             aria-label={t(`profile.form.${handleKind}Of`, { platform })}
             invalidMessage={t(`profile.form.${handleKind}Error`)}
+            isHintBelow
             formatParsedValue={(text) => formatHandle(text, name)}
             keyboardType="email-address"
             autoCapitalize="none"
@@ -84,25 +86,27 @@ export function AudienceFields(): ReactNode {
   });
   return (
     <>
-      <Row isWrapping>
-        {PLATFORM_NAMES.map((name) => {
-          const index = fields.findIndex((field) => field.name === name);
-          return (
-            <Chip
-              key={name}
-              role="checkbox"
-              icon={PLATFORM_ICONS[name]}
-              label={t(`profile.platforms.${name}`)}
-              isSelected={index >= 0}
-              onPress={() =>
-                index >= 0
-                  ? remove(index)
-                  : append({ name, followers: '', handle: '' }, { shouldFocus: false })
-              }
-            />
-          );
-        })}
-      </Row>
+      <Field label={t('profile.form.platforms')}>
+        <Row isWrapping>
+          {PLATFORM_NAMES.map((name) => {
+            const index = fields.findIndex((field) => field.name === name);
+            return (
+              <Chip
+                key={name}
+                role="checkbox"
+                icon={PLATFORM_ICONS[name]}
+                label={t(`profile.platforms.${name}`)}
+                isSelected={index >= 0}
+                onPress={() =>
+                  index >= 0
+                    ? remove(index)
+                    : append({ name, followers: '', handle: '' }, { shouldFocus: false })
+                }
+              />
+            );
+          })}
+        </Row>
+      </Field>
       {fields.map((field, index) => (
         <PlatformCard key={field.id} name={field.name} index={index} />
       ))}

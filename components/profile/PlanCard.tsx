@@ -37,7 +37,7 @@ export function PlanCard(): ReactNode {
   const { t } = useTranslation();
   const query = useEntitlement();
   if (!query.data)
-    return <QueryFallback query={query} skeleton={<RowCardSkeleton rowCount={2} />} />;
+    return <QueryFallback isCompact query={query} skeleton={<RowCardSkeleton rowCount={2} />} />;
 
   const {
     remainingGenerations: remaining,

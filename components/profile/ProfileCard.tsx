@@ -28,7 +28,8 @@ export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const query = useProfile();
   const profile = query.data;
-  if (!profile) return <QueryFallback query={query} skeleton={<RowCardSkeleton rowCount={1} />} />;
+  if (!profile)
+    return <QueryFallback isCompact query={query} skeleton={<RowCardSkeleton rowCount={1} />} />;
 
   const count = profile.platforms.reduce((sum, platform) => sum + platform.followers, 0);
   const audience =
@@ -41,6 +42,7 @@ export function ProfileCard(): ReactNode {
         subtitle={[formatNiche(profile) || t('profile.noNiche'), audience]
           .filter(Boolean)
           .join('\n')}
+        subtitleLineCount={4}
         trailing={<EditProfileButton />}
       />
     </Card>

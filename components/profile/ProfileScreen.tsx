@@ -25,7 +25,7 @@ export function ProfileScreen(): ReactNode {
       <ScrollContent
         onRefresh={() => Promise.all([profileQuery.refetch(), entitlementQuery.refetch()])}
       >
-        <OfflineBanner />
+        {profileQuery.data && <OfflineBanner />}
         <ProfileCard />
         {!hasProfileFailed && <PlanCard />}
         <Section title={t('profile.preferences')}>

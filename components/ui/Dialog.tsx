@@ -7,17 +7,25 @@ import { RADII, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/src/theme/use-theme';
 
 import { Text } from './Text';
+import { IconTile } from './Tile';
 
 interface DialogProps {
   title: string;
   message: string;
   /** Called for a tap outside and for Android's Back. Without it, only a button closes the dialog. */
   onDismiss?: () => void;
+  isCelebration?: boolean;
   children: ReactNode;
 }
 
 /** A dialog that is open for as long as it is mounted. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  message,
+  onDismiss,
+  isCelebration,
+  children,
+}: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -30,6 +38,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
         contentContainerStyle={styles.dialog}
       >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          {isCelebration && <IconTile icon="trophy" tint="gold" size={64} />}
           <Text variant="heading" role="heading">
             {title}
           </Text>

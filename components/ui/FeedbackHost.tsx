@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
@@ -20,6 +21,9 @@ export function FeedbackHost(): ReactNode {
     useAppStores().feedback,
   );
 
+  // The snackbar clears the tab bar or a screen's footer. The Pitch tab has both.
+  const hasTwoBottomBars = usePathname() === '/pitch';
+
   useEffect(() => {
     if (snackbar) AccessibilityInfo.announceForAccessibility(snackbar.text);
   }, [snackbar]);
@@ -37,13 +41,14 @@ export function FeedbackHost(): ReactNode {
           action={snackbar.action}
           duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={dismissSnackbar}
-          style={styles.snackbar}
+          style={[styles.snackbar, { marginBottom: hasTwoBottomBars ? 140 : 84 }]}
         >
           {snackbar.text}
         </Snackbar>
       )}
       {confirmation && (
         <Dialog
+          isCelebration={confirmation.isCelebration}
           title={confirmation.title}
           message={confirmation.message}
           onDismiss={() => answerConfirmation(false)}
@@ -65,6 +70,5 @@ export function FeedbackHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The bottom margin clears the tab bar or a screen's footer.
-  snackbar: { marginHorizontal: SCREEN_PADDING, marginBottom: 84, borderRadius: RADII.control },
+  snackbar: { marginHorizontal: SCREEN_PADDING, borderRadius: RADII.control },
 });

@@ -8,6 +8,8 @@ export interface FieldProps {
   label: string;
   /** Shown opposite the label: a character count, or the value that the field has parsed. */
   hint?: string;
+  /** For a field that is too narrow for its label and hint to share a line. */
+  isHintBelow?: boolean;
   error?: string;
 }
 
@@ -15,22 +17,25 @@ export interface FieldProps {
 export function Field({
   label,
   hint,
+  isHintBelow,
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const hintText = !!hint && (
+    <Text variant="caption" color="textMuted" numberOfLines={1}>
+      {hint}
+    </Text>
+  );
   return (
     <Column gap="sm">
       <Row isSpread>
         <Text variant="captionStrong" color="textSecondary">
           {label}
         </Text>
-        {!!hint && (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {hint}
-          </Text>
-        )}
+        {!isHintBelow && hintText}
       </Row>
       {children}
+      {isHintBelow && hintText}
       {!!error && (
         <Row role="alert" accessible>
           <Icon name="alert-circle" size={16} color="danger" />

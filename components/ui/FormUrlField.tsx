@@ -19,6 +19,7 @@ export function FormUrlField<Values extends FieldValues>(props: {
   return (
     <FormTextField<Values>
       {...props}
+      isHintBelow
       invalidMessage={t('common.urlError')}
       formatParsedValue={formatWebUrl}
       keyboardType="url"

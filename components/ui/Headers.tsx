@@ -20,7 +20,7 @@ export function TitleHeader({ label, title, trailing }: TitleHeaderProps): React
   return (
     <Row gap="md" style={styles.titleHeader}>
       <Column isFlexible>
-        <Text variant="label" color="textMuted" numberOfLines={1}>
+        <Text variant="label" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
         <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>

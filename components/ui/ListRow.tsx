@@ -12,6 +12,7 @@ interface RowContentProps {
   title: string;
   titleColor?: ForegroundColor;
   subtitle?: string;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Follows the title on its line. */
   badge?: ReactNode;
@@ -19,7 +20,7 @@ interface RowContentProps {
 }
 
 export function RowContent(props: RowContentProps): ReactNode {
-  const { title, titleColor, subtitle, leading, badge, trailing } = props;
+  const { title, titleColor, subtitle, subtitleLineCount, leading, badge, trailing } = props;
   return (
     <Row gap="md">
       {leading}
@@ -31,7 +32,7 @@ export function RowContent(props: RowContentProps): ReactNode {
           {badge}
         </Row>
         {!!subtitle && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { SPACING } from '@/constants/tokens';
 
-import { Button } from './Button';
+import { Banner } from './Banner';
 import { Column } from './Layout';
 
 interface PageFooterProps {
@@ -24,7 +24,10 @@ export function PageFooter({ query }: PageFooterProps): ReactNode {
       {query.isFetchingNextPage ? (
         <ActivityIndicator aria-label={t('common.loading')} />
       ) : (
-        <Button variant="secondary" label={t('common.loadMore')} onPress={query.fetchNextPage} />
+        <Banner
+          title={t('common.loadMoreError')}
+          action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
+        />
       )}
     </Column>
   );

@@ -12,7 +12,7 @@ import { RADII, SPACING } from '@/constants/tokens';
 import { navigateBack } from '@/src/hooks/navigation';
 import { createStyles } from '@/src/theme/use-theme';
 
-const FULL_HEIGHT = ['100%'];
+const FULL_HEIGHT = ['92%'];
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();

@@ -22,7 +22,7 @@ export function Screen({
   header,
   footer,
   isTab,
-  hasFooterBorder = !isTab,
+  hasFooterBorder = true,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();

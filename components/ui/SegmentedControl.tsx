@@ -67,6 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '22%',
     minHeight: SIZES.touchTarget,
     padding: SPACING.xs,
     alignItems: 'center',

@@ -32,7 +32,7 @@ export function Text({
       style={[
         TYPOGRAPHY[variant],
         // Text in a row wraps instead of pushing its siblings off the screen.
-        { color: textColor, flexShrink: 1 },
+        { color: textColor, flexShrink: 1, maxWidth: '100%' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

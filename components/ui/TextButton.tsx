@@ -11,6 +11,7 @@ interface TextButtonProps {
   label: string;
   onPress: PressHandler;
   icon?: IconName;
+  trailingIcon?: IconName;
   color?: ForegroundColor;
   role?: 'button' | 'link';
   accessibilityLabel?: string;
@@ -21,6 +22,7 @@ export function TextButton({
   label,
   onPress,
   icon,
+  trailingIcon,
   color = 'primary',
   role,
   accessibilityLabel = label,
@@ -31,6 +33,7 @@ export function TextButton({
       <Text variant="secondaryStrong" color={color}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
     </Touchable>
   );
 }

@@ -13,11 +13,11 @@ export interface TextFieldProps extends FieldProps, InputProps {
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hint, error, trailing, onBlur, ...inputProps } = props;
+  const { label, hint, isHintBelow, error, trailing, onBlur, ...inputProps } = props;
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} isHintBelow={isHintBelow} error={error}>
       <Row style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         <Input
           aria-label={label}

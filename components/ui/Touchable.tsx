@@ -7,14 +7,16 @@ interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   /** While a promise that it returns is pending, further presses are ignored. */
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
-const PRESSED_STYLE = { opacity: 0.6 };
+const DEFAULT_PRESSED_STYLE = { opacity: 0.6 };
 
 /** The base of every control. */
 export function Touchable({
   onPress,
   style,
+  pressedStyle = DEFAULT_PRESSED_STYLE,
   role = 'button',
   ...props
 }: TouchableProps): ReactNode {
@@ -34,7 +36,7 @@ export function Touchable({
     <Pressable
       role={role}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
       {...props}
     />
   );

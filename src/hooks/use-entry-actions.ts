@@ -69,6 +69,7 @@ export function useEntryActions(): EntryActions {
       message: t('win.offerMessage', { brandName: brand.name }),
       confirmLabel: t('win.title'),
       cancelLabel: t('common.notNow'),
+      isCelebration: true,
     });
     if (isConfirmed) openWinGraphic(brand.id);
   }

@@ -103,6 +103,6 @@ export function useGeneration(draft: DraftSettings): Generation {
       updateDraft({ generationStartedAtMs: serverClock.getTimeMs() });
     },
     isPending: isUnfinished && isOnline,
-    error: isUnfinished || hasErrorCode(error, 'quota_exceeded') ? null : error,
+    error: isUnfinished || !isOnline || hasErrorCode(error, 'quota_exceeded') ? null : error,
   };
 }

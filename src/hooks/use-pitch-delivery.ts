@@ -43,7 +43,7 @@ export function usePitchDelivery(pitch: Pitch): PitchDelivery {
   const isMailAppOpenRef = useRef(false);
   const status = getDeliveryStatus(pitch, entry);
   const isFollowUp = pitch.followUpToPitchId !== null;
-  const markLabel = isFollowUp ? t('pipeline.followUp.markSentShort') : t('pitch.markAsPitched');
+  const markLabel = isFollowUp ? t('pitch.markAsSent') : t('pitch.markAsPitched');
 
   function markAsSent(): Promise<void> {
     return isFollowUp && entry ? markFollowUpSent(entry) : markAsPitched(pitch, entry);

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { getResourceId, type QueuedEdit } from '@/src/sync/edits';
 
+import { useIsOnline } from './use-connection';
 import { useUserSession } from './use-user-session';
 
 /** Returns the queued edits that satisfy `predicate`, and renders only when those change. */
@@ -14,11 +15,14 @@ export function useQueuedEdits(predicate: (edit: QueuedEdit) => boolean): Queued
   );
 }
 
-/** `resourceId` is a brand id for an entry, or a pitch id. */
-export function useHasQueuedEdits(resourceId: string): boolean {
+/** Online, an edit that only waits for its Undo to expire does not count. */
+export function useHasUnsyncedEdits(brandId: string): boolean {
+  const isOnline = useIsOnline();
   const { queue } = useUserSession();
-  return useStore(queue.store, (state) =>
-    state.edits.some((edit) => getResourceId(edit) === resourceId),
+  return useStore(queue.store, ({ edits, heldIds }) =>
+    edits.some(
+      (edit) => getResourceId(edit) === brandId && !(isOnline && heldIds.includes(edit.id)),
+    ),
   );
 }
 

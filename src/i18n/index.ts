@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import { auth } from './en/auth';
 import { brands } from './en/brands';
 import { common } from './en/common';
+import { currencies } from './en/currencies';
 import { paywall } from './en/paywall';
 import { pipeline } from './en/pipeline';
 import { pitch } from './en/pitch';
@@ -11,7 +12,18 @@ import { profile } from './en/profile';
 import { sparks } from './en/sparks';
 import { win } from './en/win';
 
-const translation = { auth, brands, common, paywall, pipeline, pitch, profile, sparks, win };
+const translation = {
+  auth,
+  brands,
+  common,
+  currencies,
+  paywall,
+  pipeline,
+  pitch,
+  profile,
+  sparks,
+  win,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -13,6 +13,7 @@ interface ConfirmationOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isCelebration?: boolean;
 }
 
 export interface FeedbackActions {

@@ -3,7 +3,7 @@ export const auth = {
   valueStatement:
     'Fresh ideas every Monday, a personal email in seconds, and every deal in one place.',
   signIn: 'Continue with Google',
-  consent: 'By continuing you accept the terms and privacy policy.',
+  consent: 'By continuing you agree to our',
   errorTitle: 'Couldn’t sign you in',
   errorMessage: 'Google didn’t confirm your account.',
   expiredTitle: 'Please sign in again',

@@ -41,7 +41,7 @@ export const profile = {
   onboarding: { step: 'Step {{number}} of {{total}}', finish: 'Show my Sparks' },
   steps: {
     identity: { title: 'About you', message: 'Your niche puts the right brands first.' },
-    audience: { title: 'Your audience', message: 'Your pitches quote these numbers exactly.' },
+    audience: { title: 'Your audience', message: 'Your pitches quote your numbers exactly.' },
     bio: { title: 'Your story', message: 'A line or two makes every pitch sound like you.' },
   },
   form: {
@@ -52,6 +52,7 @@ export const profile = {
     nichesError: 'Choose up to {{maxCount}}. Tap one to remove it first.',
     nicheText: 'In your own words (optional)',
     nicheTextPlaceholder: 'sensitive skin, budget meals…',
+    platforms: 'Where you post',
     followers: 'Followers',
     followersOf: '{{platform}} followers',
     followersError: 'Enter a count up to 1 billion, like 8200 or 8.2k',

@@ -7,8 +7,6 @@ const { setTimeout: delay } = require('node:timers/promises');
 const SERVER_DIRECTORY = path.resolve('server');
 const POLL_INTERVAL_MS = 100;
 
-const serverProcesses = [];
-
 async function findFreePort() {
   const listener = net.createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -17,7 +15,7 @@ async function findFreePort() {
   return port;
 }
 
-/** Starts the development server on a temporary database and resolves to its URL. */
+/** Starts the development server on a temporary database, which `stop` drops. */
 async function startDevServer() {
   const port = await findFreePort();
   const serverProcess = spawn(
@@ -25,25 +23,24 @@ async function startDevServer() {
     ['-m', 'dev', '--temporary-database', '--port', String(port)],
     { cwd: SERVER_DIRECTORY },
   );
-  serverProcesses.push(serverProcess);
+  const exit = once(serverProcess, 'exit');
   let output = '';
   for (const stream of [serverProcess.stdout, serverProcess.stderr]) {
     stream.on('data', (chunk) => (output = (output + chunk).slice(-2000)));
   }
 
+  async function stop() {
+    serverProcess.kill('SIGTERM');
+    await exit;
+  }
+
   const url = `http://127.0.0.1:${port}`;
-  while (serverProcess.exitCode === null) {
+  while (serverProcess.exitCode === null && serverProcess.signalCode === null) {
     const response = await fetch(`${url}/health`).catch(() => null);
-    if (response?.ok) return url;
+    if (response?.ok) return { url, stop };
     await delay(POLL_INTERVAL_MS);
   }
   throw new Error(`The development server exited:\n${output}`);
 }
 
-async function stopDevServers() {
-  const runningProcesses = serverProcesses.filter(({ exitCode }) => exitCode === null);
-  for (const serverProcess of runningProcesses) serverProcess.kill('SIGTERM');
-  await Promise.all(runningProcesses.map((serverProcess) => once(serverProcess, 'exit')));
-}
-
-module.exports = { startDevServer, stopDevServers };
+module.exports = { startDevServer };
