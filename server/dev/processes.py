@@ -82,7 +82,7 @@ def create_loopback_client(base_url: httpx.URL | str) -> httpx.AsyncClient:
 
     client = httpx.AsyncClient(
         base_url=base_url,
-        timeout=60,
+        timeout=120,
         trust_env=False,
         # Shorter than Uvicorn's 5 s, so that no request races with the server's close.
         limits=httpx.Limits(max_connections=None, keepalive_expiry=2),

@@ -27,13 +27,14 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
 
     The session of a GET request has no transaction: each statement commits by itself.
     """
-    state = request.app.state
+    state, is_read = request.app.state, request.method == "GET"
     session_factory: SessionFactory = (
-        state.read_session_factory if request.method == "GET" else state.session_factory
+        state.read_session_factory if is_read else state.session_factory
     )
     async with session_factory() as session:
         yield session
-        await session.commit()
+        if not is_read:
+            await session.commit()
 
 
 AiClientDependency = Annotated[AiClient, Depends(get_ai_client)]
