@@ -4,6 +4,7 @@ from uuid import uuid4
 import asyncpg
 import pytest
 from alembic import command
+from sqlalchemy.exc import DBAPIError
 
 from dev.databases import create_database, drop_database, generate_test_database_url
 from pitchfinch.accounts.models import User
@@ -28,6 +29,13 @@ VALUES ('{ENTRY_ID}', '{USER_ID}', '{BRAND_ID}', 'pitched', 'Sent', '{PITCH_ID}'
 INSERT INTO stage_changes (id, entry_id, sequence_number, to_stage, at)
 VALUES (gen_random_uuid(), '{ENTRY_ID}', 0, 'pitched', now());
 """
+
+
+async def list_table_names(database_url):
+    connection = await asyncpg.connect(database_url)
+    rows = await connection.fetch("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+    await connection.close()
+    return [row["tablename"] for row in rows]
 
 
 @pytest.fixture
@@ -76,7 +84,19 @@ async def test_full_downgrade_removes_every_table(populated_database_url):
         command.downgrade, create_alembic_config(populated_database_url), "base"
     )
 
-    connection = await asyncpg.connect(populated_database_url)
-    rows = await connection.fetch("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+    assert await list_table_names(populated_database_url) == ["alembic_version"]
+
+
+async def test_failed_upgrade_changes_nothing():
+    url = generate_test_database_url()
+    await create_database(url)
+    connection = await asyncpg.connect(url)
+    await connection.execute("CREATE TABLE curators ()")
+
+    with pytest.raises(DBAPIError, match="curators"):
+        await asyncio.to_thread(migrate_database, url)
+
     await connection.close()
-    assert [row["tablename"] for row in rows] == ["alembic_version"]
+    table_names = await list_table_names(url)
+    await drop_database(url)
+    assert table_names == ["curators"]
