@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getButton, openBrandScreen, signInNewCreator } from '../support/app';
+import { getButton, getText, openBrandScreen, signInNewCreator } from '../support/app';
 import { test } from '../support/fixtures';
 import { disconnectApi } from '../support/network';
 import { captureQueryStates, captureState } from '../support/states';
@@ -32,6 +32,15 @@ test('brand without a contact', async ({ page }) => {
   const creator = await signInNewCreator(page);
   await openBrandScreen(page, creator, 'brand', 'Nettle Soda');
   await captureState(page, 'brand-detail/no-contact', 'No contact listed');
+});
+
+test('brand first opened offline', async ({ page }) => {
+  await signInNewCreator(page);
+  await page.goto('/brands');
+  await getText(page, 'Atlas Knit').waitFor();
+  await page.context().setOffline(true);
+  await getText(page, 'Atlas Knit').click();
+  await captureState(page, 'brand-detail/offline-unopened', getButton(page, 'Retry'));
 });
 
 test('unavailable brand', async ({ page }) => {

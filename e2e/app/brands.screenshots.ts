@@ -20,6 +20,9 @@ test('directory', async ({ page }) => {
   await getButton(page, 'Clear filters').click();
   await page.context().setOffline(true);
   await captureState(page, 'brands/offline', 'You’re offline');
+
+  await page.getByLabel('Search brands').fill('Zephyr');
+  await captureState(page, 'brands/offline-no-match', 'Clear filters');
 });
 
 test('failed next page', async ({ page }) => {
@@ -27,8 +30,8 @@ test('failed next page', async ({ page }) => {
   await page.goto('/brands');
   await getText(page, 'Alder Run').waitFor();
   await failRequests(page, '/brands');
-  await scrollUntilVisible(getButton(page, 'Load more'), 2_000);
-  await captureState(page, 'brands/next-page-error', 'Load more');
+  await scrollUntilVisible(getText(page, 'Couldn’t load more'), 2_000);
+  await captureState(page, 'brands/next-page-error', getButton(page, 'Retry'));
 });
 
 test('empty directory', async ({ page }) => {

@@ -98,7 +98,7 @@ test('follow-ups and the archive', async ({ page }) => {
   await captureState(page, 'pipeline/archived-empty', 'Nothing archived');
 
   await getButton(page, 'Back').click();
-  await getButton(page, 'Mark as sent').click();
+  await getButton(page, 'I followed up').click();
   await captureState(page, 'pipeline/follow-up-snackbar', 'Follow-up marked as sent');
 
   await getButton(page, 'Archive as No reply').click();

@@ -7,8 +7,8 @@ import {
   signInNewCreator,
 } from '../support/app';
 import { test } from '../support/fixtures';
-import { failRequests } from '../support/network';
-import { captureState } from '../support/states';
+import { failRequests, stallRequests } from '../support/network';
+import { captureState, getBusyButton } from '../support/states';
 
 test('editing as a free creator', async ({ page }) => {
   await openComposer(page, await signInNewCreator(page), 'Dewleaf Skin');
@@ -23,6 +23,10 @@ test('editing as a free creator', async ({ page }) => {
   await failRequests(page, '/pitches/generate', 504, 'ai_timeout');
   await getButton(page, 'Regenerate').click();
   await captureState(page, 'pitch-editor/regeneration-timeout', 'Taking too long');
+
+  await stallRequests(page, '/pitches/generate');
+  await getButton(page, 'Regenerate').click();
+  await captureState(page, 'pitch-editor/regenerating', getBusyButton(page));
 
   await page.context().setOffline(true);
   await captureState(page, 'pitch-editor/offline', 'Needs a connection');

@@ -34,7 +34,7 @@ export async function captureQueryStates(
 
   await disconnectApi(page);
   await getButton(page, 'Retry').first().click();
-  await captureState(page, `${prefix}offline-uncached`, 'This isn’t saved on your phone yet');
+  await captureState(page, `${prefix}offline-uncached`, 'Needs a connection');
 }
 
 export function getBusyButton(page: Page): Locator {
