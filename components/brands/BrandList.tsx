@@ -14,6 +14,7 @@ import { RowCardSkeleton } from '@/components/ui/Skeleton';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { BrandSummary } from '@/src/api/types';
 import { useBrandList } from '@/src/hooks/use-brands';
+import { useIsOnline } from '@/src/hooks/use-connection';
 import { type BrandFilter, EMPTY_BRAND_FILTER } from '@/src/lib/domain';
 
 import { BrandFilterChips } from './BrandFilterChips';
@@ -31,6 +32,7 @@ export function BrandList({ onSelect, onAddCustomBrand }: BrandListProps): React
   const [filter, setFilter] = useState(EMPTY_BRAND_FILTER);
   const [searchFieldKey, setSearchFieldKey] = useState(0);
   const { brands, query } = useBrandList(filter);
+  const isOnline = useIsOnline();
   const isFiltered = filter.searchText !== '' || filter.category !== null || filter.isNewOnly;
 
   function changeFilter(changes: Partial<BrandFilter>): void {
@@ -47,7 +49,7 @@ export function BrandList({ onSelect, onAddCustomBrand }: BrandListProps): React
       icon={isFiltered ? 'search' : 'storefront'}
       tint="blue"
       title={isFiltered ? t('brands.noMatchTitle') : t('brands.emptyTitle')}
-      message={t('brands.emptyMessage')}
+      message={isOnline ? t('brands.emptyMessage') : t('brands.offlineSearchMessage')}
     >
       {isFiltered && <Button label={t('brands.clearFilters')} onPress={clearFilter} />}
       <Button

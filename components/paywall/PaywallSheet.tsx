@@ -35,7 +35,7 @@ export function PaywallSheet(): ReactNode {
           <Logo size={52} />
           <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
         </Row>
-        <Column>
+        <Column gap="xs">
           <Text variant="label" color="gold">
             {t('paywall.name')}
           </Text>

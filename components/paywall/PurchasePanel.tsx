@@ -62,6 +62,9 @@ function PlanOffer({
   return (
     <>
       <PlanPicker plans={plans} selectedPlan={plan} onSelect={setPlan} />
+      <Text variant="caption" color="textMuted" isCentered>
+        {t(`paywall.periods.${plan.period}.renewal`, { price: plan.formattedPrice })}
+      </Text>
       <OutcomeBanner request={request} />
       <Button
         label={t(`paywall.${mainRequest.kind}`)}
@@ -69,9 +72,6 @@ function PlanOffer({
         isDisabled={request.isPending && pendingKind !== mainRequest.kind}
         onPress={() => sendRequest(mainRequest)}
       />
-      <Text variant="caption" color="textMuted" isCentered>
-        {t(`paywall.periods.${plan.period}.renewal`, { price: plan.formattedPrice })}
-      </Text>
       <LegalLinks>
         {!hasPaid && (
           <TextButton

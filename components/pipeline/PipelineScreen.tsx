@@ -14,11 +14,16 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { Stage } from '@/src/api/types';
 import { useForegroundTime } from '@/src/hooks/use-app-state';
-import { useDueFollowUpCount, usePipeline } from '@/src/hooks/use-pipeline';
+import { usePipeline } from '@/src/hooks/use-pipeline';
 import { STAGES } from '@/src/lib/domain';
 import { getFollowUpStatus } from '@/src/lib/follow-ups';
 import { formatInteger } from '@/src/lib/number-formatting';
-import { groupByStage, searchEntries, sortEntries } from '@/src/lib/pipeline-columns';
+import {
+  chooseInitialStage,
+  groupByStage,
+  searchEntries,
+  sortEntries,
+} from '@/src/lib/pipeline-columns';
 
 import { EmptyStage } from './EmptyStage';
 import { EntryListSkeleton } from './EntryListSkeleton';
@@ -29,14 +34,18 @@ export function PipelineScreen(): ReactNode {
   const { t } = useTranslation();
   const { entries, query } = usePipeline();
   const nowMs = useForegroundTime();
-  const hasDueFollowUps = useDueFollowUpCount() > 0;
-  const [stage, setStage] = useState<Stage>(hasDueFollowUps ? 'pitched' : 'saved');
+  const [selectedStage, setSelectedStage] = useState<Stage>();
   const [searchText, setSearchText] = useState('');
 
   const columns = useMemo(
     () => groupByStage(searchEntries(entries ?? [], searchText)),
     [entries, searchText],
   );
+  // Chosen once, so that moving a column's last entry does not switch columns.
+  if (selectedStage === undefined && entries?.length) {
+    setSelectedStage(chooseInitialStage(entries, nowMs));
+  }
+  const stage = selectedStage ?? 'saved';
   const visibleEntries = useMemo(() => sortEntries(columns[stage], nowMs), [columns, stage, nowMs]);
 
   return (
@@ -57,7 +66,7 @@ export function PipelineScreen(): ReactNode {
           selectedValue={stage}
           getLabel={(value) => t(`common.stages.${value}`)}
           getCount={(value) => (entries ? formatInteger(columns[value].length) : '–')}
-          onChange={setStage}
+          onChange={setSelectedStage}
         />
         {(Boolean(entries?.length) || searchText !== '') && (
           <Row gap="xs">

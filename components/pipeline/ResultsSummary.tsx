@@ -8,7 +8,7 @@ import { formatMoney } from '@/src/lib/number-formatting';
 import { calculateReplyRate, sumWonAmounts } from '@/src/lib/pipeline-results';
 
 /** More currencies than this would make the fixed header too tall. */
-const MAX_AMOUNT_COUNT = 3;
+const MAX_AMOUNT_COUNT = 2;
 
 export function ResultsSummary({ entries }: { entries: PipelineEntry[] }): ReactNode {
   const { t } = useTranslation();

@@ -37,7 +37,7 @@ export function SaveBrandButton({
       isFlexible
       variant="secondary"
       icon="layers-outline"
-      label={t('pipeline.inStage', { stage })}
+      label={`${stage} ›`}
       accessibilityLabel={t('pipeline.openEntry', { stage })}
       onPress={() => openEntry(brand.id)}
     />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { TitleHeader } from '@/components/ui/Headers';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { openBrandPicker } from '@/src/hooks/navigation';
 import { type DraftSettings, useActiveDraft } from '@/src/hooks/use-drafts';
 import { useGeneration } from '@/src/hooks/use-generation';
 import { usePitches } from '@/src/hooks/use-pitches';
@@ -34,7 +34,7 @@ function EmptyComposer(): ReactNode {
           title={t('pitch.emptyTitle')}
           message={t('pitch.emptyMessage')}
         >
-          <Button label={t('pitch.chooseBrand')} onPress={() => router.navigate('/brand-picker')} />
+          <Button label={t('pitch.chooseBrand')} onPress={openBrandPicker} />
         </MessageCard>
         <ProfileSummaryCard />
         <RecentPitches />

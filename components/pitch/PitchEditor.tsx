@@ -10,7 +10,7 @@ import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Pitch, PitchUpdate } from '@/src/api/types';
-import { openEntry } from '@/src/hooks/navigation';
+import { openBrandPicker, openEntry } from '@/src/hooks/navigation';
 import { useIsOnline } from '@/src/hooks/use-connection';
 import { useUpdateDraft } from '@/src/hooks/use-drafts';
 import type { Generation } from '@/src/hooks/use-generation';
@@ -39,7 +39,7 @@ export function PitchEditor({
   const title = pitch.followUpToPitchId ? t('pitch.followUpEditorTitle') : t('pitch.editorTitle');
 
   const footer = (
-    <Row gap="md" isWrapping>
+    <Row gap="md" style={{ alignItems: 'stretch' }}>
       {delivery.status === 'unsent' && (
         <Button
           isFlexible
@@ -72,8 +72,8 @@ export function PitchEditor({
       footer={footer}
     >
       <ScrollContent>
-        <Row isSpread gap="lg">
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Row gap="xl">
+          <Text variant="caption" color="textMuted" numberOfLines={1} style={{ flexGrow: 1 }}>
             {[t(`pitch.tones.${pitch.tone}`), pitch.angle].filter(Boolean).join(' · ')}
           </Text>
           <TextButton
@@ -81,6 +81,7 @@ export function PitchEditor({
             accessibilityLabel={t('pitch.changeSettings')}
             onPress={() => updateDraft({ pitchId: null })}
           />
+          <TextButton label={t('pitch.new')} onPress={openBrandPicker} />
         </Row>
         <RowCard>
           <RecipientLine brandId={brand.id} valueRef={recipientRef} />

@@ -1,21 +1,21 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrandTile } from '@/components/brands/BrandTile';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { RowCard } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { TitleHeader } from '@/components/ui/Headers';
-import { RowContent } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
+import { openBrandPicker } from '@/src/hooks/navigation';
 import { useIsOnline } from '@/src/hooks/use-connection';
-import { type DraftSettings, useDraftText, useUpdateDraft } from '@/src/hooks/use-drafts';
+import { type DraftSettings, useDraftField, useUpdateDraft } from '@/src/hooks/use-drafts';
 import type { Generation } from '@/src/hooks/use-generation';
 import { usePitches } from '@/src/hooks/use-pitches';
 import { formatDay } from '@/src/lib/date-formatting';
@@ -23,6 +23,7 @@ import { MAX_LENGTHS, TONES } from '@/src/lib/domain';
 import { countCodePoints } from '@/src/lib/text';
 
 import { GenerationErrorBanner } from './GenerationErrorBanner';
+import { PitchRow } from './PitchRow';
 import { ProfileSummaryCard } from './ProfileSummaryCard';
 import { QuotaPill } from './QuotaPill';
 import { RecentPitches } from './RecentPitches';
@@ -30,7 +31,10 @@ import { RecentPitches } from './RecentPitches';
 function DraftBrandCard({ draft }: { draft: DraftSettings }): ReactNode {
   const { t } = useTranslation();
   const { brand, spark, followUpToPitchId } = draft;
-  const originalPitch = usePitches(brand.id).pitches?.find(({ id }) => id === followUpToPitchId);
+  const { pitches } = usePitches(brand.id);
+  const originalPitch = pitches?.find(({ id }) => id === followUpToPitchId);
+  // Returning to it costs no generation.
+  const latestPitch = pitches?.find((pitch) => pitch.followUpToPitchId === followUpToPitchId);
 
   function getSubtitle(): string {
     if (originalPitch) return t('pitch.followingUpOn', { subject: originalPitch.subject });
@@ -39,8 +43,8 @@ function DraftBrandCard({ draft }: { draft: DraftSettings }): ReactNode {
   }
 
   return (
-    <Card>
-      <RowContent
+    <RowCard>
+      <ListRow
         leading={<BrandTile brand={brand} />}
         title={brand.name}
         subtitle={getSubtitle()}
@@ -49,18 +53,19 @@ function DraftBrandCard({ draft }: { draft: DraftSettings }): ReactNode {
           <TextButton
             label={t('pitch.change')}
             accessibilityLabel={t('pitch.changeBrand')}
-            onPress={() => router.navigate('/brand-picker')}
+            onPress={openBrandPicker}
           />
         }
       />
-    </Card>
+      {latestPitch && <PitchRow pitch={latestPitch} isBrandHidden />}
+    </RowCard>
   );
 }
 
 function AngleField({ draft }: { draft: DraftSettings }): ReactNode {
   const { t } = useTranslation();
   const brandId = draft.brand.id;
-  const angle = useDraftText(brandId, 'angle') ?? '';
+  const angle = useDraftField(brandId, 'angle') ?? '';
   const updateDraft = useUpdateDraft(brandId);
   return (
     <TextField

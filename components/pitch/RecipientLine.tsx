@@ -63,11 +63,11 @@ export function RecipientLine({ brandId, valueRef }: RecipientLineProps): ReactN
           title={t('pitch.chooseContact')}
           onClose={() => setIsChoosing(false)}
           optionGroups={[
-            contacts.map(({ name, role, email }) => ({
+            contacts.map(({ name, role, email }, index) => ({
               title: name || email,
               subtitle: [role, name && email].filter(Boolean).join(' · '),
               isSelected: email === recipient,
-              onSelect: () => selectContact(email),
+              onSelect: () => selectContact(index),
             })),
           ]}
         />

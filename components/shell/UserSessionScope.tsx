@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { RefusedEditDialog } from '@/components/pipeline/RefusedEditDialog';
 import { useEntitlementWatcher } from '@/src/hooks/use-entitlement';
 import { usePipelineLoader } from '@/src/hooks/use-pipeline';
+import { usePrefetchLists } from '@/src/hooks/use-prefetch';
 import { useProfileThemeDefault } from '@/src/hooks/use-theme-preference';
 import { useOpenedUserSession, UserSessionProvider } from '@/src/hooks/use-user-session';
 import { useReminderSchedule } from '@/src/hooks/use-weekly-reminder';
@@ -15,6 +16,7 @@ import { SplashScreenHider } from './SplashScreenHider';
 function SessionEffects(): ReactNode {
   useEntitlementWatcher();
   usePipelineLoader();
+  usePrefetchLists();
   useProfileThemeDefault();
   useReminderSchedule();
   return null;

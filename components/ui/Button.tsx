@@ -23,7 +23,7 @@ interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Shares a wrapping row equally with its siblings. */
+  /** Shares a row with its siblings. */
   isFlexible?: boolean;
   accessibilityLabel?: string;
 }
@@ -72,7 +72,7 @@ const useStyles = createStyles(({ colors, tints }) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  flexible: { flexGrow: 1, minWidth: '47%' },
+  flexible: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderColor: colors.hairline },
   gold: { backgroundColor: tints.gold.fill },

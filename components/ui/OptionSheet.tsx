@@ -84,6 +84,9 @@ const useStyles = createStyles(({ colors }) => ({
   overlay: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     maxHeight: '90%',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.hairline,
     backgroundColor: colors.background,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

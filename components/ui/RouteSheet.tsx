@@ -69,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.hairline}`,
     borderRadius: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

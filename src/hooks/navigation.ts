@@ -27,3 +27,7 @@ export function openEntry(brandId: string): void {
 export function openWinGraphic(brandId: string): void {
   router.navigate({ pathname: '/win/[brandId]', params: { brandId } });
 }
+
+export function openBrandPicker(): void {
+  router.navigate('/brand-picker');
+}

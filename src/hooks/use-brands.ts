@@ -2,6 +2,7 @@ import {
   type InfiniteData,
   keepPreviousData,
   type QueryClient,
+  infiniteQueryOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -10,8 +11,16 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { getBrand, listBrands, listContacts } from '@/src/api/brands-api';
+import type { ApiClient } from '@/src/api/client';
 import { hasErrorCode } from '@/src/api/errors';
-import type { BrandDetail, BrandPage, BrandSummary, Contact } from '@/src/api/types';
+import type {
+  BrandDetail,
+  BrandPage,
+  BrandReference,
+  BrandSummary,
+  Contact,
+  SparkWeek,
+} from '@/src/api/types';
 import { filterBrands } from '@/src/lib/brand-filtering';
 import type { BrandFilter } from '@/src/lib/domain';
 import { queryKeys } from '@/src/sync/query-keys';
@@ -19,7 +28,17 @@ import { queryKeys } from '@/src/sync/query-keys';
 import { openPaywall } from './navigation';
 import { useIsOnline } from './use-connection';
 import { useIsPro } from './use-entitlement';
+import { useEntry } from './use-pipeline';
 import { useUserSession } from './use-user-session';
+
+export function createBrandListQuery(api: ApiClient, filter: BrandFilter) {
+  return infiniteQueryOptions({
+    queryKey: queryKeys.brandList(filter),
+    queryFn: ({ pageParam }) => listBrands(api, filter, pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
 
 function listCachedBrands(queryClient: QueryClient): BrandSummary[] {
   const lists = queryClient.getQueriesData<InfiniteData<BrandPage>>({
@@ -43,10 +62,7 @@ export function useBrandList(filter: BrandFilter): BrandList {
   const { api, queryClient } = useUserSession();
   const isOnline = useIsOnline();
   const query = useInfiniteQuery({
-    queryKey: queryKeys.brandList(filter),
-    queryFn: ({ pageParam }) => listBrands(api, filter, pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
+    ...createBrandListQuery(api, filter),
     placeholderData: keepPreviousData,
   });
 
@@ -57,6 +73,18 @@ export function useBrandList(filter: BrandFilter): BrandList {
   }, [isOnline, queryClient, filter, query.data]);
 
   return { brands, query };
+}
+
+/** Returns what a cached list, spark or entry knows of a brand whose details have not loaded. */
+export function useCachedBrandReference(brandId: string): BrandReference | undefined {
+  const { queryClient } = useUserSession();
+  const entry = useEntry(brandId);
+  const sparkBrands = queryClient
+    .getQueriesData<SparkWeek>({ queryKey: queryKeys.sparks })
+    .flatMap(([, week]) => week?.items ?? [])
+    .flatMap((spark) => (spark.isLocked ? [] : spark.brand));
+  const brands = [...listCachedBrands(queryClient), ...sparkBrands];
+  return entry?.brand ?? brands.find(({ id }) => id === brandId);
 }
 
 export function useBrand(brandId: string): UseQueryResult<BrandDetail> {

@@ -15,10 +15,8 @@ import {
 import { openTab } from './navigation';
 import { useUserSession } from './use-user-session';
 
-type DraftTextField = 'angle' | 'typedRecipient';
-
 /** A draft without the fields that change on every keystroke. */
-export type DraftSettings = Omit<Draft, DraftTextField>;
+export type DraftSettings = Omit<Draft, 'angle' | 'typedRecipient'>;
 
 export function useActiveDraft(): DraftSettings | undefined {
   return useStore(
@@ -32,8 +30,11 @@ export function useActiveDraft(): DraftSettings | undefined {
   );
 }
 
-export function useDraftText(brandId: string, field: DraftTextField): string | null {
-  return useStore(useUserSession().drafts, ({ drafts }) => drafts[brandId]?.[field] ?? null);
+export function useDraftField<Field extends keyof Draft>(
+  brandId: string,
+  field: Field,
+): Draft[Field] | undefined {
+  return useStore(useUserSession().drafts, ({ drafts }) => drafts[brandId]?.[field]);
 }
 
 export function useUpdateDraft(brandId: string): (changes: Partial<Draft>) => void {

@@ -43,15 +43,11 @@ export function useEntryActions(): EntryActions {
   }
 
   /** The edit is stored at once but sent only after Undo expires, so Undo leaves no history. */
-  async function updateWithUndo(
-    brand: BrandReference,
-    changes: EntryChanges,
-    text: string,
-    openDialog?: Promise<void>,
-  ): Promise<void> {
-    const editId = await queue.addEdit({ kind: 'updateEntry', brand, changes }, { isHeld: true });
-    // A dialog would cover Undo, so the snackbar waits for it to close.
-    await openDialog;
+  function addHeldEdit(brand: BrandReference, changes: EntryChanges): Promise<string> {
+    return queue.addEdit({ kind: 'updateEntry', brand, changes }, { isHeld: true });
+  }
+
+  function offerUndo(editId: string, text: string): void {
     showSnackbar({
       text,
       action: { label: t('common.undo'), onPress: () => void queue.removeEdit(editId) },
@@ -63,15 +59,14 @@ export function useEntryActions(): EntryActions {
     showSnackbar({ text, action: { label: t('common.view'), onPress: () => openEntry(brand.id) } });
   }
 
-  async function offerWinGraphic(brand: BrandReference): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function offerWinGraphic(brand: BrandReference): Promise<boolean> {
+    return requestConfirmation({
       title: t('win.offerTitle'),
       message: t('win.offerMessage', { brandName: brand.name }),
       confirmLabel: t('win.title'),
       cancelLabel: t('common.notNow'),
       isCelebration: true,
     });
-    if (isConfirmed) openWinGraphic(brand.id);
   }
 
   return {
@@ -87,12 +82,15 @@ export function useEntryActions(): EntryActions {
     },
     async moveEntry(brand, stage) {
       playStageHaptic(stage);
-      const text = t('pipeline.moved', {
-        brandName: brand.name,
-        stage: t(`common.stages.${stage}`),
-      });
-      const winDialog = stage === 'won' ? offerWinGraphic(brand) : undefined;
-      await updateWithUndo(brand, { stage }, text, winDialog);
+      const editId = await addHeldEdit(brand, { stage });
+      if (stage === 'won' && (await offerWinGraphic(brand))) {
+        queue.releaseEdit(editId);
+        return openWinGraphic(brand.id);
+      }
+      offerUndo(
+        editId,
+        t('pipeline.moved', { brandName: brand.name, stage: t(`common.stages.${stage}`) }),
+      );
     },
     async markAsPitched({ id, brand }, entry) {
       if (entry?.stage === 'responded' || entry?.stage === 'won') {
@@ -111,13 +109,13 @@ export function useEntryActions(): EntryActions {
       updateEntry(brand, { stage: 'pitched', sentPitchId: id, ...restoration });
       announceEntry(brand, t('pitch.markedAsPitched'));
     },
-    markFollowUpSent(entry) {
-      const changes = { followUpCount: countFollowUps(entry) + 1 };
-      return updateWithUndo(entry.brand, changes, t('pipeline.followUp.marked'));
+    async markFollowUpSent(entry) {
+      const editId = await addHeldEdit(entry.brand, { followUpCount: countFollowUps(entry) + 1 });
+      offerUndo(editId, t('pipeline.followUp.marked'));
     },
-    archiveEntry(brand, archiveReason) {
-      const text = t('pipeline.archived', { reason: t(`pipeline.reasons.${archiveReason}`) });
-      return updateWithUndo(brand, { archiveReason }, text);
+    async archiveEntry(brand, archiveReason) {
+      const editId = await addHeldEdit(brand, { archiveReason });
+      offerUndo(editId, t('pipeline.archived', { reason: t(`pipeline.reasons.${archiveReason}`) }));
     },
     restoreEntry({ brand, stage }) {
       updateEntry(brand, { archiveReason: null });

@@ -16,7 +16,7 @@ import { queryKeys } from '@/src/sync/query-keys';
 import { useQueuedEdits } from './use-queue';
 import { useUserSession } from './use-user-session';
 
-function createPitchListQuery(api: ApiClient, brandId: string | null) {
+export function createPitchListQuery(api: ApiClient, brandId: string | null) {
   return infiniteQueryOptions({
     queryKey: queryKeys.pitchList(brandId),
     queryFn: ({ pageParam }) =>

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import type { Contact } from '@/src/api/types';
 
-import { useDraftText, useUpdateDraft } from './use-drafts';
+import { useDraftField, useUpdateDraft } from './use-drafts';
 
 interface Recipient {
   recipient: string;
   typeRecipient: (text: string) => void;
-  selectContact: (email: string) => void;
+  selectContact: (contactIndex: number) => void;
 }
 
 /**
@@ -15,23 +15,22 @@ interface Recipient {
  * contact stays in memory even after an edit, because contacts must never reach the disk.
  */
 export function useRecipient(brandId: string, contacts: Contact[]): Recipient {
-  const typedRecipient = useDraftText(brandId, 'typedRecipient');
+  const typedRecipient = useDraftField(brandId, 'typedRecipient') ?? null;
+  const contact = contacts[useDraftField(brandId, 'contactIndex') ?? 0] ?? contacts[0];
   const updateDraft = useUpdateDraft(brandId);
-  const [contactText, setContactText] = useState<string>();
-  const firstContact = contacts[0];
-  const recipient = typedRecipient ?? (firstContact ? (contactText ?? firstContact.email) : '');
+  const [editedAddress, setEditedAddress] = useState<string>();
 
   return {
-    recipient,
+    recipient: typedRecipient ?? (contact ? (editedAddress ?? contact.email) : ''),
     typeRecipient(text) {
-      // Emptying the field ends the contact's text. Whatever follows is the creator's own.
-      const isEditingContact = typedRecipient === null && firstContact && text.length > 1;
-      if (isEditingContact) setContactText(text);
-      else updateDraft({ typedRecipient: text === '' && !firstContact ? null : text });
+      // Once at most one character remains, whatever follows is the creator's own text.
+      const isEditingContact = typedRecipient === null && contact && text.length > 1;
+      if (isEditingContact) setEditedAddress(text);
+      else updateDraft({ typedRecipient: text === '' && !contact ? null : text });
     },
-    selectContact(email) {
-      setContactText(email);
-      updateDraft({ typedRecipient: null });
+    selectContact(contactIndex) {
+      setEditedAddress(undefined);
+      updateDraft({ typedRecipient: null, contactIndex });
     },
   };
 }

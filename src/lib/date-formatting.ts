@@ -1,5 +1,6 @@
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
+const MAX_DAYS_WITHOUT_YEAR = 90;
 const DATE_WITHOUT_TIME = /^\d{4}-\d{2}-\d{2}$/;
 
 // A formatter keeps the time zone in which it was created. These use UTC and receive shifted
@@ -24,11 +25,12 @@ function parseDay(value: string): Date {
   return DATE_WITHOUT_TIME.test(value) ? new Date(value) : getLocalDay(new Date(value));
 }
 
-/** Formats `value` as "Jan 19", adding the year if it differs from that of `now`. */
+/** Formats `value` as "Jan 19", adding the year if it is another year and not close to `now`. */
 export function formatDay(value: string, now: Date = new Date()): string {
   const day = parseDay(value);
   const isCurrentYear = day.getUTCFullYear() === getLocalDay(now).getUTCFullYear();
-  return (isCurrentYear ? dayFormatter : dayWithYearFormatter).format(day);
+  const isClose = Math.abs(countDaysAgo(value, now)) <= MAX_DAYS_WITHOUT_YEAR;
+  return (isCurrentYear || isClose ? dayFormatter : dayWithYearFormatter).format(day);
 }
 
 /** Formats `value` as "Mar 2025". */

@@ -1,5 +1,7 @@
 const FONT_SIZES = [40, 36, 32, 28, 24, 21, 18, 16, 14];
 const MIN_FONT_SIZE = 12;
+/** Below this size, wrapping a name looks better than shrinking it further. */
+const MIN_SINGLE_LINE_SIZE = 32;
 
 export const HEADLINE_LINE_HEIGHT = 1.15;
 
@@ -27,13 +29,17 @@ function countLines(text: string, lineWidth: number): number {
   return lineCount;
 }
 
-/** Returns the largest font size at which `paragraphs` fit `box`, preferring unbroken words. */
+/** Returns the largest font size at which `paragraphs` fit `box`, preferring fewer breaks. */
 export function fitHeadline(paragraphs: string[], box: { width: number; height: number }): number {
   const widestWord = Math.max(...paragraphs.flatMap((text) => text.split(' ')).map(estimateWidth));
   const fittingSizes = FONT_SIZES.filter((fontSize) => {
     const lineCounts = paragraphs.map((text) => countLines(text, box.width / fontSize));
     return lineCounts.reduce((a, b) => a + b) * fontSize * HEADLINE_LINE_HEIGHT <= box.height;
   });
+  const widestParagraph = Math.max(...paragraphs.map(estimateWidth));
+  const singleLineSize = fittingSizes.find(
+    (fontSize) => fontSize >= MIN_SINGLE_LINE_SIZE && widestParagraph * fontSize <= box.width,
+  );
   const unbrokenSize = fittingSizes.find((fontSize) => widestWord * fontSize <= box.width);
-  return unbrokenSize ?? fittingSizes[0] ?? MIN_FONT_SIZE;
+  return singleLineSize ?? unbrokenSize ?? fittingSizes[0] ?? MIN_FONT_SIZE;
 }

@@ -42,3 +42,10 @@ export function sortEntries(entries: PipelineEntry[], nowMs: number): PipelineEn
     .sort((a, b) => a.dueRank - b.dueRank || b.stageTimeMs - a.stageTimeMs)
     .map(({ entry }) => entry);
 }
+
+/** Returns Pitched if a follow-up is due, or else the first stage that has an entry. */
+export function chooseInitialStage(entries: PipelineEntry[], nowMs: number): Stage {
+  if (entries.some((entry) => getFollowUpStatus(entry, nowMs) === 'due')) return 'pitched';
+  const columns = groupByStage(entries);
+  return STAGES.find((stage) => columns[stage].length > 0) ?? 'saved';
+}

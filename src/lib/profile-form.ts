@@ -33,7 +33,7 @@ export function convertToFormValues(profile: Profile): ProfileFormValues {
     platforms: profile.platforms.map(({ name, followers, handle }) => ({
       name,
       followers: String(followers),
-      handle: handle ?? '',
+      handle: handle && !handle.includes('://') ? `@${handle}` : (handle ?? ''),
     })),
     engagementRate: profile.engagementRate === null ? '' : formatDecimal(profile.engagementRate),
     bio: profile.bio,

@@ -15,6 +15,8 @@ export interface Draft {
   pitchId: string | null;
   /** Only an address that the creator typed. Contacts must never reach the disk. */
   typedRecipient: string | null;
+  /** Which of the brand's contacts receives the email when no address is typed. */
+  contactIndex: number;
   /** The server time at which a generation with an unknown outcome started. */
   generationStartedAtMs: number | null;
 }
@@ -33,6 +35,7 @@ const EMPTY_DRAFT: Omit<Draft, 'brand'> = {
   followUpToPitchId: null,
   pitchId: null,
   typedRecipient: null,
+  contactIndex: 0,
   generationStartedAtMs: null,
 };
 

@@ -9,6 +9,7 @@ export const brands = {
   noMatchTitle: 'No brands match; clear filters.',
   emptyTitle: 'The first brands are on their way',
   emptyMessage: 'You can pitch and track any brand by adding it yourself.',
+  offlineSearchMessage: 'While you’re offline, only brands saved on this phone are searched.',
   clearFilters: 'Clear filters',
   addCustom: 'Add your own',
   addCustomFromSearch: 'Add your own brand',

@@ -2,7 +2,7 @@ export const paywall = {
   name: 'Pitchfinch Pro',
   title: 'Reach the person who can say yes',
   successTitle: 'You’re Pro. It’s all unlocked.',
-  quotaUsed: 'You’ve used this month’s free pitches. More arrive {{date}}.',
+  quotaUsed: 'No free pitches left until {{date}}.',
   benefits: {
     pitches: { title: 'Unlimited pitches', subtitle: 'Write and rewrite as often as you like' },
     contacts: { title: 'Exclusive brand contacts', subtitle: 'Name, role and direct email' },

@@ -30,7 +30,6 @@ export const pipeline = {
   noMatchMessage: 'The counts above show where your search does match.',
   brandSaved: 'Saved to your pipeline',
   openEntry: '{{stage}}, open in pipeline',
-  inStage: 'In {{stage}}',
   menu: 'Options for {{brandName}}',
   moveTo: 'Move to {{stage}}',
   moved: '{{brandName}} moved to {{stage}}',

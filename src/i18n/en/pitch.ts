@@ -9,6 +9,7 @@ export const pitch = {
   emptyTitle: 'Who are you writing to?',
   emptyMessage: 'Pick a brand and get a personal email in seconds.',
   chooseBrand: 'Choose a brand',
+  new: 'New pitch',
   change: 'Change',
   changeBrand: 'Change brand',
   changeSettings: 'Change brand, angle or tone',

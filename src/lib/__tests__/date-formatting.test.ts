@@ -29,10 +29,14 @@ test.each([
   expect(formatDay('2027-01-19T03:00:00.123456Z', NOW)).toBe(expected);
 });
 
-test('a day of another local year includes the year', () => {
+test('a distant day of another year includes the year', () => {
+  expect(formatDay('2026-08-31', NOW)).toBe('Aug 31, 2026');
+});
+
+test('a recent day of the previous year omits the year', () => {
   setUtcOffset(-8);
 
-  expect(formatDay('2027-01-01T03:00:00Z', NOW)).toBe('Dec 31, 2026');
+  expect(formatDay('2027-01-01T03:00:00Z', NOW)).toBe('Dec 31');
 });
 
 test('formats an abbreviated month', () => {
