@@ -18,6 +18,7 @@ from pitchfinch.command_support import (
 from pitchfinch.curators.commands import app as curator_commands
 from pitchfinch.database import SessionFactory
 from pitchfinch.entitlements.service import set_pro_status
+from pitchfinch.garbage_collection import configure_garbage_collector
 from pitchfinch.jobs.errors import JobAlreadyRunningError
 from pitchfinch.jobs.models import JobRun
 from pitchfinch.log_config import configure_logging
@@ -33,6 +34,7 @@ app = typer.Typer(
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
+    callback=configure_garbage_collector,
 )
 app.add_typer(curator_commands)
 app.add_typer(spreadsheet_commands)

@@ -1,6 +1,5 @@
 """The production entry point: `uvicorn pitchfinch.main:app`."""
 
-import gc
 import sys
 
 import httpx
@@ -9,11 +8,9 @@ from fastapi import FastAPI
 from pitchfinch.ai.client import create_ai_client
 from pitchfinch.app import Services, create_app
 from pitchfinch.auth.google import GoogleIdentityVerifier
+from pitchfinch.garbage_collection import configure_garbage_collector
 from pitchfinch.log_config import configure_logging
 from pitchfinch.settings import ProductionSettings, SettingsError, load_settings
-
-# The default of 700 makes the collector traverse the objects of every request in progress.
-GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_production_app() -> FastAPI:
@@ -29,6 +26,4 @@ def create_production_app() -> FastAPI:
 
 
 app = create_production_app()
-# Everything allocated so far lives as long as the process, so collections can skip it.
-gc.freeze()
-gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+configure_garbage_collector()
