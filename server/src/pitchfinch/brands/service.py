@@ -41,6 +41,11 @@ VISIBLE_BRANDS = select(Brand).where(
     ),
 )
 VISIBLE_BRAND_BY_ID = VISIBLE_BRANDS.where(Brand.id == bindparam("brand_id"))
+LATEST_EVENTS = (
+    select(BrandEvent)
+    .where(BrandEvent.brand_id == bindparam("brand_id"))
+    .order_by(BrandEvent.event_date.desc(), BrandEvent.id)
+)
 
 
 def get_visibility_parameters(user: User) -> dict[str, object]:
@@ -70,14 +75,6 @@ async def get_visible_brand(session: AsyncSession, *, user: User, brand_id: UUID
     return brand
 
 
-def select_latest_events(brand_id: UUID) -> Select[BrandEvent]:
-    return (
-        select(BrandEvent)
-        .where(BrandEvent.brand_id == brand_id)
-        .order_by(BrandEvent.event_date.desc(), BrandEvent.id)
-    )
-
-
 async def get_brand_detail(
     session: AsyncSession, *, user: User, brand_id: UUID
 ) -> schemas.BrandDetail:
@@ -91,7 +88,7 @@ async def get_brand_detail(
     row = result.one_or_none()
     if row is None:
         raise BrandNotFoundError
-    events = await session.scalars(select_latest_events(brand_id).limit(DETAIL_EVENT_LIMIT))
+    events = await session.scalars(LATEST_EVENTS.limit(DETAIL_EVENT_LIMIT), {"brand_id": brand_id})
     return schemas.BrandDetail(**row._asdict(), events=events.all())
 
 

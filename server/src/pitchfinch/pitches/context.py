@@ -8,12 +8,14 @@ from pitchfinch.accounts.models import User
 from pitchfinch.accounts.schemas import Profile
 from pitchfinch.accounts.service import get_profile
 from pitchfinch.brands.models import Brand, BrandEvent
-from pitchfinch.brands.service import get_visible_brand, select_latest_events
+from pitchfinch.brands.service import LATEST_EVENTS, get_visible_brand
 from pitchfinch.pitches.errors import NicheRequiredError
 from pitchfinch.pitches.models import Pitch
 from pitchfinch.pitches.schemas import GenerationRequest
-from pitchfinch.pitches.service import get_brand_pitch, select_user_pitches
+from pitchfinch.pitches.service import find_latest_version, get_brand_pitch
 from pitchfinch.sparks.service import get_spark_event
+
+LATEST_EVENT = LATEST_EVENTS.limit(1)
 
 
 @dataclass(frozen=True)
@@ -40,11 +42,7 @@ async def load_pitch_context(
         sent_pitch = await get_brand_pitch(
             session, user=user, brand_id=brand.id, pitch_id=request.follow_up_to_pitch_id
         )
-    previous_pitch = await session.scalar(
-        select_user_pitches(user)
-        .filter_by(brand_id=brand.id, follow_up_to_pitch_id=request.follow_up_to_pitch_id)
-        .limit(1)
-    )
+    previous_pitch = await find_latest_version(session, user=user, request=request)
     event = await find_prompt_event(session, request=request, sent_pitch=sent_pitch)
     return PitchContext(request, profile, brand, event, sent_pitch, previous_pitch)
 
@@ -54,10 +52,10 @@ async def find_prompt_event(
 ) -> BrandEvent | None:
     if request.spark_id:
         return await get_spark_event(session, spark_id=request.spark_id, brand_id=request.brand_id)
-    statement = select_latest_events(request.brand_id).limit(1)
+    statement = LATEST_EVENT
     if sent_pitch:
         statement = statement.where(
             BrandEvent.event_date >= sent_pitch.created_at.date(),
             BrandEvent.id != sent_pitch.event_id,
         )
-    return await session.scalar(statement)
+    return await session.scalar(statement, {"brand_id": request.brand_id})

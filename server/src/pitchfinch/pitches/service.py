@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Select, bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.accounts.models import User
@@ -13,14 +13,20 @@ from pitchfinch.errors import NotFoundError
 from pitchfinch.pitches import schemas
 from pitchfinch.pitches.models import Pitch
 
+USER_PITCHES = (
+    select(Pitch)
+    .where(Pitch.user_id == bindparam("author_id"))
+    .order_by(Pitch.created_at.desc(), Pitch.id.desc())
+)
+LATEST_VERSION = USER_PITCHES.where(
+    Pitch.brand_id == bindparam("brand_id"),
+    Pitch.follow_up_to_pitch_id.is_not_distinct_from(bindparam("follow_up_to_pitch_id")),
+).limit(1)
+
 
 def select_user_pitches(user: User) -> Select[Pitch]:
     """Select the pitches of `user`, newest first, also of brands that are now hidden."""
-    return (
-        select(Pitch)
-        .where(Pitch.user_id == user.id)
-        .order_by(Pitch.created_at.desc(), Pitch.id.desc())
-    )
+    return USER_PITCHES.params(author_id=user.id)
 
 
 def select_pitch_responses(user: User) -> Select[*tuple[Any, ...]]:
@@ -65,6 +71,14 @@ async def get_brand_pitch(
     if pitch is None:
         raise NotFoundError("The pitch does not exist or belongs to another brand.")
     return pitch
+
+
+async def find_latest_version(
+    session: AsyncSession, *, user: User, request: schemas.GenerationRequest
+) -> Pitch | None:
+    """Return the newest pitch that `request` would regenerate."""
+    parameters = request.model_dump(include={"brand_id", "follow_up_to_pitch_id"})
+    return await session.scalar(LATEST_VERSION, parameters | {"author_id": user.id})
 
 
 async def update_pitch(
