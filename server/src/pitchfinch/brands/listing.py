@@ -6,7 +6,18 @@ Building a statement takes longer than executing it, so these are built once, wi
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, FromClause, Select, bindparam, func, select, tuple_
+from sqlalchemy import (
+    Boolean,
+    CompoundSelect,
+    FromClause,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pitchfinch.accounts.models import User
@@ -23,16 +34,18 @@ from pitchfinch.cursors import PAGE_SIZE
 from pitchfinch.database import convert_to_dicts
 
 SCAN_WINDOW_SIZE = 3000
+# Sorts before every brand.
 FIRST_PAGE_CURSOR = BrandCursor(search_name="", id=UUID(int=0))
 
 SORT_KEY = (Brand.search_name, Brand.id)
 CATEGORY = bindparam("category", type_=Brand.category.type)
-IS_MATCH = Brand.search_name.like(bindparam("search_pattern")) & (
-    IS_NEW | bindparam("includes_old", type_=Brand.is_active.type)
-)
+CURSOR_KEY = (bindparam("after_search_name", type_=Text), bindparam("after_id", type_=Uuid))
+INCLUDES_OLD = bindparam("includes_old", type_=Boolean)
+IS_MATCH = Brand.search_name.like(bindparam("search_pattern")) & (IS_NEW | INCLUDES_OLD)
 BRANDS_AFTER_CURSOR = VISIBLE_BRANDS.with_only_columns(*SUMMARY_COLUMNS, Brand.search_name).where(
+    # PostgreSQL infers the parameter's type from its first use, so the comparison comes first.
     (Brand.category == CATEGORY) | CATEGORY.is_(None),
-    tuple_(*SORT_KEY) > tuple_(*(bindparam(f"after_{c.key}", type_=c.type) for c in SORT_KEY)),
+    tuple_(*SORT_KEY) > tuple_(*CURSOR_KEY),
 )
 
 

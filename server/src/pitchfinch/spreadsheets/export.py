@@ -1,26 +1,39 @@
 import csv
 import io
-from collections import defaultdict
+from collections.abc import Iterable
 from datetime import datetime, time
-from operator import itemgetter
+from typing import Any
 
+from sqlalchemy import ColumnElement, Select
+
+from pitchfinch.brands.models import Brand, BrandContact
+from pitchfinch.brands.service import select_directory_brands
 from pitchfinch.categories import Category
 from pitchfinch.spreadsheets.cells import escape_formula
 from pitchfinch.spreadsheets.columns import BRAND_COLUMNS
-from pitchfinch.spreadsheets.schemas import DirectorySnapshot
 
 
-def format_brands_csv(directory: DirectorySnapshot) -> bytes:
-    contacts_by_brand_id = defaultdict(list)
-    for contact in sorted(directory.contacts, key=itemgetter("contact_email")):
-        contacts_by_brand_id[contact["brand_id"]].append(contact)
+def get_model_column(field: str) -> ColumnElement[Any]:
+    model = BrandContact if field.startswith("contact_") else Brand
+    return model.__table__.columns[field.removeprefix("contact_")]
+
+
+def select_export_rows() -> Select[*tuple[Any, ...]]:
+    """Select the values of `BRAND_COLUMNS`: one row per contact, or per brand that has none."""
+    columns = [get_model_column(column.field) for column in BRAND_COLUMNS]
+    return (
+        select_directory_brands()
+        .outerjoin(BrandContact)
+        .with_only_columns(*columns)
+        .order_by(Brand.search_name, Brand.website_key, BrandContact.email)
+    )
+
+
+def format_brands_csv(rows: Iterable[Iterable[object]]) -> bytes:
     output = io.StringIO()
     writer = csv.writer(output)
     writer.writerow(column.label for column in BRAND_COLUMNS)
-    for brand in sorted(directory.brands, key=itemgetter("search_name", "website_key")):
-        for contact in contacts_by_brand_id.get(brand["id"], [{}]):
-            values = brand | contact
-            writer.writerow(format_cell(values.get(column.field)) for column in BRAND_COLUMNS)
+    writer.writerows(map(format_cell, row) for row in rows)
     # Without a byte order mark, Excel reads the file in the system's legacy encoding.
     return output.getvalue().encode("utf-8-sig")
 

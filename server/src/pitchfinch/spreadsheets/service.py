@@ -5,7 +5,6 @@ from importlib.resources import files
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pitchfinch.brands.service import select_directory_brands
 from pitchfinch.spreadsheets.brand_changes import compute_brand_changes
 from pitchfinch.spreadsheets.directory import (
     compute_directory_checksum,
@@ -13,7 +12,7 @@ from pitchfinch.spreadsheets.directory import (
     select_referenced_brands,
 )
 from pitchfinch.spreadsheets.event_changes import compute_event_changes
-from pitchfinch.spreadsheets.export import format_brands_csv
+from pitchfinch.spreadsheets.export import format_brands_csv, select_export_rows
 from pitchfinch.spreadsheets.parsing import parse_file
 from pitchfinch.spreadsheets.schemas import (
     DateOrder,
@@ -63,10 +62,8 @@ async def apply_import(
 
 async def export_brands(session: AsyncSession) -> bytes:
     """Return the directory as UTF-8 CSV in the import's columns, with one row per contact."""
-    directory = await load_directory(
-        session, kind=ImportKind.BRANDS, brands=select_directory_brands()
-    )
-    return await asyncio.to_thread(format_brands_csv, directory)
+    result = await session.execute(select_export_rows())
+    return await asyncio.to_thread(format_brands_csv, result.all())
 
 
 def read_template(kind: ImportKind) -> bytes:
