@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -10,8 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { IconTile } from '@/components/ui/Tile';
 import { RADII, SPACING, type TintName } from '@/constants/tokens';
 import { createStyles } from '@/src/theme/use-theme';
-
-const MIN_WINDOW_HEIGHT = 720;
 
 interface CaptionProps {
   icon: IconName;
@@ -39,9 +37,6 @@ function Caption({ icon, tint, title, subtitle }: CaptionProps): ReactNode {
 export function WelcomeIllustration(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // On a short screen the illustration would push the headline out of view.
-  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return <Column isFlexible />;
-
   const text = t('auth.illustration', { returnObjects: true });
   return (
     <View aria-hidden style={styles.canvas}>

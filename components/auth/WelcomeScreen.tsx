@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Logo } from '@/components/ui/Logo';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { SPACING } from '@/constants/tokens';
 import { ConnectionError } from '@/src/api/errors';
 import { useHasSessionExpired, useSignIn } from '@/src/hooks/use-auth';
@@ -52,6 +53,7 @@ function SignInActions(): ReactNode {
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsShortWindow();
   return (
     <Screen footer={<SignInActions />} hasFooterBorder={false}>
       <ScrollContent>
@@ -59,9 +61,13 @@ export function WelcomeScreen(): ReactNode {
           <Logo size={40} />
           <Text variant="heading">{t('common.appName')}</Text>
         </Row>
-        <WelcomeIllustration />
+        {isCompact ? <Column isFlexible /> : <WelcomeIllustration />}
         <Column gap="md">
-          <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={isCompact ? 'title' : 'display'}
+            role="heading"
+            maxFontSizeMultiplier={1.4}
+          >
             {t('auth.headline')}
           </Text>
           <Text color="textSecondary">{t('auth.valueStatement')}</Text>

@@ -1,14 +1,16 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Logo } from '@/components/ui/Logo';
 import { RouteSheet } from '@/components/ui/RouteSheet';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { SCREEN_PADDING, SPACING } from '@/constants/tokens';
 import { navigateBack } from '@/src/hooks/navigation';
 import { useEntitlement } from '@/src/hooks/use-entitlement';
@@ -21,6 +23,7 @@ export function PaywallSheet(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { data: entitlement } = useEntitlement();
+  const isShortWindow = useIsShortWindow();
   const isPro = entitlement?.pro;
   return (
     <RouteSheet>
@@ -31,15 +34,16 @@ export function PaywallSheet(): ReactNode {
           gap: SPACING.lg,
         }}
       >
-        <Row isSpread style={{ marginRight: -SPACING.md }}>
-          <Logo size={52} />
-          <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
-        </Row>
-        <Column gap="xs">
+        {!isShortWindow && <Logo size={52} />}
+        <Column gap="xs" style={isShortWindow && styles.besideClose}>
           <Text variant="label" color="gold">
             {t('paywall.name')}
           </Text>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={isShortWindow ? 'cardTitle' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={1.4}
+          >
             {isPro ? t('paywall.successTitle') : t('paywall.title')}
           </Text>
           {entitlement?.remainingGenerations === 0 && entitlement.resetsAt && (
@@ -50,7 +54,15 @@ export function PaywallSheet(): ReactNode {
         </Column>
         <BenefitList />
         {isPro ? <Button label={t('common.continue')} onPress={navigateBack} /> : <PurchasePanel />}
+        <Column style={styles.close}>
+          <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
+        </Column>
       </BottomSheetScrollView>
     </RouteSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  besideClose: { marginRight: SPACING.xxxl },
+  close: { position: 'absolute', top: 0, right: SPACING.sm },
+});

@@ -164,9 +164,7 @@ describe('on a server with no sparks this week', () => {
   test('the weekly job makes up to 10 sparks appear', async () => {
     const creator = await createCreator(server.url, { isPro: true });
     await creator.request('POST', '/dev/sparks/clear');
-    const phone = await createPhone(creator);
-    phone.services.apiUrl = server.url;
-    await launchApp(phone);
+    await launchApp(await createPhone(creator));
     await expectText('This week’s ideas arrive Monday.');
 
     await creator.request('POST', '/dev/sparks/generate');

@@ -213,15 +213,18 @@ describe('editor', () => {
     await expectText('Move back to Pitched?');
   });
 
-  test('a Pro user can send to another of the brand’s contacts', async () => {
-    await launchAsNewCreator({ isPro: true });
+  test('the contact that a Pro user chose is kept after a restart', async () => {
+    const { phone } = await launchAsNewCreator({ isPro: true });
     await generateFromSpark('Glowhaus Labs');
     const firstAddress = (await screen.findByDisplayValue(/@glowhaus/)).props.value;
 
     await press('Choose a contact');
     await fireEventAsync.press(screen.getAllByRole('button', { name: /@glowhaus/ }).at(-1)!);
 
-    expect(screen.getByDisplayValue(/@glowhaus/)).not.toHaveDisplayValue(firstAddress);
+    await restartApp(phone);
+    await openTab('pitch');
+
+    expect(await screen.findByDisplayValue(/@glowhaus/)).not.toHaveDisplayValue(firstAddress);
   });
 
   test('a contact does not reach the disk, even after it is edited', async () => {

@@ -2,7 +2,6 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { unavailableBilling } from '@/src/services/device/billing';
-
 import {
   countRequests,
   expectNoText,
@@ -14,6 +13,7 @@ import {
   openBrand,
   openTab,
   press,
+  pullToRefresh,
   setHasNetwork,
   typeText,
 } from '@/test/support/app';
@@ -198,15 +198,14 @@ describe('Pro', () => {
   });
 
   test('an expiry locks an open screen again', async () => {
-    const { creator } = await launchAsNewCreator({
-      arrange: (creator) =>
-        creator.request('POST', '/dev/entitlement', {
-          pro: true,
-          expiresAt: new Date(Date.now() + 1_500),
-        }),
-    });
-
+    const { creator } = await launchAsNewCreator({ isPro: true });
+    await openTab('profile');
     await openBrand(creator, 'Dewleaf Skin');
+    await expectText(/@dewleaf\.example/);
+
+    const expiresAt = new Date(Date.now() + 1_000);
+    await creator.request('POST', '/dev/entitlement', { pro: true, expiresAt });
+    await pullToRefresh();
 
     await expectText('Upgrade to see the contact');
   });

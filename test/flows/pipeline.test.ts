@@ -36,6 +36,14 @@ describe('list', () => {
     expect(countRequests(phone, /^PUT/)).toBe(0);
   });
 
+  test('the list opens on the first column that has an entry', async () => {
+    await launchWithEntry({ stage: 'responded' });
+
+    await openTab('pipeline');
+
+    expect(await screen.findByRole('radio', { name: 'Responded, 1' })).toBeChecked();
+  });
+
   test('deletion asks first, then removes the entry', async () => {
     const { creator } = await launchWithEntry();
     await openTab('pipeline');

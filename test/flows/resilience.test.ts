@@ -7,6 +7,7 @@ import * as ButtonModule from '@/components/ui/Button';
 import * as HeadersModule from '@/components/ui/Headers';
 import {
   expectNoText,
+  expectServerEntries,
   expectText,
   generateFromSpark,
   launchAsNewCreator,
@@ -66,6 +67,19 @@ describe('offline', () => {
 
     await expectNoText('Alder Run');
     await expectText('Bramble Pantry');
+  });
+
+  test('a listed brand that was never opened can be saved', async () => {
+    const { creator, phone } = await launchAsNewCreator();
+    await waitUntilStored(phone, 'Alder Run');
+    await setHasNetwork(phone, false);
+    await openTab('brands');
+    await press(/Alder Run/);
+
+    await press('Save to pipeline');
+    await setHasNetwork(phone, true);
+
+    await expectServerEntries(creator, [{ brand: { name: 'Alder Run' } }]);
   });
 
   test('Generate is disabled when the phone has a network but the server is unreachable', async () => {

@@ -14,6 +14,9 @@ import type {
 
 const DAY_MS = 86_400_000;
 
+/** A reused connection can be closed by the server while a test blocks the event loop. */
+export const JSON_HEADERS = { 'Content-Type': 'application/json', Connection: 'close' };
+
 const DEFAULT_PROFILE: ProfileUpdate = {
   displayName: 'Maya Ortiz',
   niches: ['beauty', 'lifestyle'],
@@ -41,7 +44,7 @@ export type Creator = Awaited<ReturnType<typeof createCreator>>;
 /** Creates a new account on the development server at `apiUrl`. */
 export async function createCreator(apiUrl: string, { isPro, profile }: CreatorOptions = {}) {
   const idToken = randomUUID();
-  const headers: Record<string, string> = { 'Content-Type': 'application/json' };
+  const headers: Record<string, string> = { ...JSON_HEADERS };
 
   async function request<Body>(method: string, path: string, body?: object): Promise<Body> {
     const response = await fetch(apiUrl + path, { method, headers, body: JSON.stringify(body) });
@@ -62,6 +65,7 @@ export async function createCreator(apiUrl: string, { isPro, profile }: CreatorO
   if (isPro) await request('POST', '/dev/entitlement', { pro: true });
 
   return {
+    apiUrl,
     idToken,
     token,
     userId,

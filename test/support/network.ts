@@ -3,6 +3,7 @@ import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 
+import { JSON_HEADERS } from './creator';
 import { SERVER_URL } from './server';
 
 export interface ProxiedRequest {
@@ -33,11 +34,14 @@ async function readRequest(message: IncomingMessage): Promise<ProxiedRequest> {
   return { method, path: url, authorization: headers.authorization, body: await readText(message) };
 }
 
-async function forwardRequest(request: ProxiedRequest): Promise<ProxiedResponse> {
+async function forwardRequest(
+  serverUrl: string,
+  request: ProxiedRequest,
+): Promise<ProxiedResponse> {
   const { method, path, authorization, body } = request;
-  const response = await fetch(SERVER_URL + path, {
+  const response = await fetch(serverUrl + path, {
     method,
-    headers: { 'Content-Type': 'application/json', ...(authorization && { authorization }) },
+    headers: { ...JSON_HEADERS, ...(authorization && { authorization }) },
     body: body || undefined,
   });
   const serverTime = response.headers.get('X-Server-Time')!;
@@ -47,7 +51,7 @@ async function forwardRequest(request: ProxiedRequest): Promise<ProxiedResponse>
 export type Network = Awaited<ReturnType<typeof startNetwork>>;
 
 /** A loopback proxy between one phone and the server, which records traffic and injects faults. */
-export async function startNetwork() {
+export async function startNetwork(serverUrl = SERVER_URL) {
   const exchanges: { request: ProxiedRequest; response: ProxiedResponse | null }[] = [];
   const networkListeners = new Set<(hasNetwork: boolean) => void>();
   let interceptor: Interceptor | null = null;
@@ -56,12 +60,12 @@ export async function startNetwork() {
   const proxy = createServer(async (message, outgoing) => {
     const request = await readRequest(message).catch(() => null);
     if (!request || !hasNetwork) return void outgoing.destroy();
-    const forward = (overrides = {}) => forwardRequest({ ...request, ...overrides });
+    const forward = (overrides = {}) => forwardRequest(serverUrl, { ...request, ...overrides });
     const response = await (interceptor?.(request, forward) ?? forward());
     exchanges.push({ request, response });
     if (!response) return void outgoing.destroy();
     outgoing.writeHead(response.status, {
-      'Content-Type': 'application/json',
+      ...JSON_HEADERS,
       'X-Server-Time': response.serverTime,
     });
     outgoing.end(response.body);

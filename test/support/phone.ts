@@ -13,7 +13,7 @@ export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
 /** A phone's disk, network and device services. With `creator`, it is signed in to that account. */
 export async function createPhone(creator?: Creator) {
-  const network = await startNetwork();
+  const network = await startNetwork(creator?.apiUrl);
   openNetworks.push(network);
   const disk = new Map<string, string>(creator && [['auth', serializeAuthRecord(creator)]]);
   const keychain = { token: creator?.token ?? null };

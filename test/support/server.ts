@@ -1,4 +1,4 @@
-import { createCreator, type Creator, type CreatorOptions } from './creator';
+import { createCreator, type Creator, type CreatorOptions, JSON_HEADERS } from './creator';
 
 /** This Jest worker's own development server. */
 export const SERVER_URL =
@@ -11,7 +11,7 @@ export function createAccount(options?: CreatorOptions): Promise<Creator> {
 export async function setAiMode(mode: 'ok' | 'error' | 'stall' | 'unparseable') {
   await fetch(`${SERVER_URL}/dev/ai`, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
+    headers: JSON_HEADERS,
     body: JSON.stringify({ mode }),
   });
 }

@@ -1,5 +1,5 @@
 export const auth = {
-  headline: 'Pitch the right brand\nat the right moment',
+  headline: 'Pitch the right brand at\u00a0the right moment',
   valueStatement:
     'Fresh ideas every Monday, a personal email in seconds, and every deal in one place.',
   signIn: 'Continue with Google',
