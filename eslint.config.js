@@ -38,7 +38,7 @@ module.exports = defineConfig([
     ignores: [
       '**/.expo',
       'dist',
-      'server',
+      'server/.venv',
       'src/api/generated',
       'test-results',
       '**/expo-env.d.ts',

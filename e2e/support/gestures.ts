@@ -22,7 +22,7 @@ export async function startSwipe(target: Locator, distance: number): Promise<() 
 }
 
 /** Scrolls the list at the center of the screen down by `distance` points. */
-export async function scrollDown(page: Page, distance: number) {
+async function scrollDown(page: Page, distance: number) {
   const { width, height } = page.viewportSize()!;
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, distance);

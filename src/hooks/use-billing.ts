@@ -15,7 +15,7 @@ import { useUserSession } from './use-user-session';
 export type BillingRequest = { kind: 'purchase'; planId: string } | { kind: 'restore' };
 
 /** `unconfirmed` means that the store reported Pro and the server has not. */
-export type BillingOutcome = 'pro' | 'cancelled' | 'nothingToRestore' | 'unconfirmed';
+type BillingOutcome = 'pro' | 'cancelled' | 'nothingToRestore' | 'unconfirmed';
 
 export function useBillingPlans(): UseQueryResult<BillingPlan[]> {
   const { billing } = useServices();

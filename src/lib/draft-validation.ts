@@ -3,7 +3,7 @@ import type { Platform, Profile } from '@/src/api/types';
 import { type Claim, findEngagementClaims, findFollowerClaims } from './draft-claims';
 import { findPlaceholders } from './draft-placeholders';
 
-export interface DraftWarning {
+interface DraftWarning {
   kind: 'placeholder' | 'followerCount' | 'engagementRate';
   /** The excerpt of the draft that caused the warning. */
   text: string;

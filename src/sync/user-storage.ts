@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '@/src/services/interfaces';
 
 import { CACHE_KEY_PREFIX } from './cache-records';
 
-export interface UserStorage extends KeyValueStorage {
+interface UserStorage extends KeyValueStorage {
   /** Removes every key of the user and discards all later writes. */
   erase(): Promise<void>;
 }

@@ -35,7 +35,7 @@ export async function waitUntil(condition: () => unknown) {
   }
 }
 
-export function sortByBrand(entries: PipelineEntry[]) {
+function sortByBrand(entries: PipelineEntry[]) {
   return [...entries].sort((a, b) => (a.brand.id < b.brand.id ? -1 : 1));
 }
 
@@ -110,7 +110,7 @@ export async function startSyncedApp(creator: Creator, brand: BrandReference) {
   return app;
 }
 
-export async function listBrandReferences(creator: Creator): Promise<BrandReference[]> {
+async function listBrandReferences(creator: Creator): Promise<BrandReference[]> {
   const { items } = await creator.request<BrandPage>('GET', '/brands');
   return items.map(({ id, name, category, isCustom }) => ({ id, name, category, isCustom }));
 }

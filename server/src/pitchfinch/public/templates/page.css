@@ -25,7 +25,9 @@ body {
   padding: 20px 20px 32px;
   background: var(--background);
   color: var(--secondary);
-  font: 0.9375rem/1.47 system-ui, sans-serif;
+  font:
+    0.9375rem/1.47 system-ui,
+    sans-serif;
 }
 
 h1,
