@@ -99,6 +99,7 @@ export function createBrowserServices(): Services {
       capturePng,
     },
     sharing: {
+      deleteSharedFiles: async () => {},
       sharePng: (uri) => downloadFile('win.png', uri),
       shareCsv: (fileName, content) =>
         downloadFile(fileName, URL.createObjectURL(new Blob([content]))),

@@ -12,6 +12,7 @@ import { useContacts } from '@/src/hooks/use-brands';
 import { useIsPro } from '@/src/hooks/use-entitlement';
 import { useCopyText } from '@/src/hooks/use-external-actions';
 
+import { describeContact } from './brand-text';
 import { LockedContactCard } from './LockedContactCard';
 
 function ContactCard({ brand }: { brand: BrandDetail }): ReactNode {
@@ -22,14 +23,13 @@ function ContactCard({ brand }: { brand: BrandDetail }): ReactNode {
   }
   return (
     <RowCard>
-      {query.data.map(({ name, role, email }) => (
+      {query.data.map((contact) => (
         <ListRow
-          key={email}
+          key={contact.id}
           leading={<IconTile icon="person" tint="blue" size={44} />}
-          title={name || email}
-          subtitle={[role, name && email].filter(Boolean).join('\n')}
+          {...describeContact(contact)}
           trailing={<Icon name="copy-outline" color="textMuted" />}
-          onPress={() => copyText(email)}
+          onPress={() => copyText(contact.email)}
         />
       ))}
     </RowCard>

@@ -6,7 +6,7 @@ import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowCardItem } from '@/components/ui/Card';
 import { MessageCard } from '@/components/ui/MessageCard';
-import { PageFooter } from '@/components/ui/PageFooter';
+import { loadNextPage, PageFooter } from '@/components/ui/PageFooter';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { contentStyles } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -82,7 +82,7 @@ export function BrandList({ onSelect, onAddCustomBrand }: BrandListProps): React
           </RowCardItem>
         )}
         onRefresh={query.refetch}
-        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         ListEmptyComponent={
           brands ? (
             emptyResult

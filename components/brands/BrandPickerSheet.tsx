@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Layout';
 import { RouteSheet } from '@/components/ui/RouteSheet';
 import { contentStyles } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useKeyboardHeight } from '@/components/ui/use-keyboard';
 import { SPACING } from '@/constants/tokens';
 import { navigateBack } from '@/src/hooks/navigation';
 import { useComposerLauncher } from '@/src/hooks/use-drafts';
@@ -23,6 +24,7 @@ function addCustomBrand(name?: string): void {
 export function BrandPickerSheet(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { composeForBrand } = useComposerLauncher();
   return (
     <RouteSheet isFullHeight>
@@ -35,9 +37,9 @@ export function BrandPickerSheet(): ReactNode {
           <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
         </Row>
       </View>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, marginBottom: insets.bottom }}>
+      <View style={{ flex: 1, marginBottom: Math.max(insets.bottom, keyboardHeight) }}>
         <BrandList onSelect={composeForBrand} onAddCustomBrand={addCustomBrand} />
-      </KeyboardAvoidingView>
+      </View>
     </RouteSheet>
   );
 }

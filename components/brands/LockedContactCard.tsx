@@ -2,7 +2,6 @@ import { BlurTargetView, BlurView } from 'expo-blur';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme as usePaperTheme } from 'react-native-paper';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,13 +9,13 @@ import { RowContent } from '@/components/ui/ListRow';
 import { IconTile } from '@/components/ui/Tile';
 import { RADII, SPACING } from '@/constants/tokens';
 import { openPaywall } from '@/src/hooks/navigation';
-import { createStyles } from '@/src/theme/use-theme';
+import { createStyles, useTheme } from '@/src/theme/use-theme';
 
 /** The blurred text is fixed. A free user's phone never receives a real contact. */
 export function LockedContactCard({ contactCount }: { contactCount: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isDark = usePaperTheme().dark;
+  const { scheme } = useTheme();
   const targetRef = useRef<View>(null);
   return (
     <Card>
@@ -24,15 +23,15 @@ export function LockedContactCard({ contactCount }: { contactCount: number }): R
         <BlurTargetView ref={targetRef} style={styles.target}>
           <RowContent
             leading={<IconTile icon="person" tint="blue" size={44} />}
-            title={t('brands.contacts.dummyName')}
-            subtitle={t('brands.contacts.dummyDetails')}
+            title={t('brands.contacts.fakeName')}
+            subtitle={t('brands.contacts.fakeDetails')}
           />
         </BlurTargetView>
         <BlurView
           blurTarget={targetRef}
           blurMethod="dimezisBlurView"
           intensity={28}
-          tint={isDark ? 'dark' : 'light'}
+          tint={scheme}
           style={StyleSheet.absoluteFill}
         />
       </View>

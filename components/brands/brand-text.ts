@@ -1,4 +1,4 @@
-import type { BrandSummary } from '@/src/api/types';
+import type { BrandSummary, Contact } from '@/src/api/types';
 import { i18n } from '@/src/i18n';
 import { formatMonth } from '@/src/lib/date-formatting';
 
@@ -9,4 +9,11 @@ export function formatBrandSubtitle(brand: BrandSummary): string {
   return brand.isCustom
     ? i18n.t('brands.customSubtitle', { category })
     : i18n.t('brands.subtitle', { category, month });
+}
+
+export function describeContact({ name, role, email }: Contact): {
+  title: string;
+  subtitle: string;
+} {
+  return { title: name || email, subtitle: [role, name && email].filter(Boolean).join('\n') };
 }

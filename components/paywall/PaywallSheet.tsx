@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { SCREEN_PADDING, SPACING } from '@/constants/tokens';
 import { navigateBack } from '@/src/hooks/navigation';
-import { useEntitlement } from '@/src/hooks/use-entitlement';
+import { useEntitlement, useIsPro } from '@/src/hooks/use-entitlement';
 import { formatDay } from '@/src/lib/date-formatting';
 
 import { BenefitList } from './BenefitList';
@@ -24,7 +24,7 @@ export function PaywallSheet(): ReactNode {
   const insets = useSafeAreaInsets();
   const { data: entitlement } = useEntitlement();
   const isShortWindow = useIsShortWindow();
-  const isPro = entitlement?.pro;
+  const isPro = useIsPro();
   return (
     <RouteSheet>
       <BottomSheetScrollView

@@ -54,6 +54,7 @@ function PlanOffer({
     : { kind: 'purchase', planId: plan.id };
 
   async function sendRequest(billingRequest: BillingRequest): Promise<void> {
+    if (request.isPending) return;
     // `OutcomeBanner` reports a failure.
     const outcome = await request.mutateAsync(billingRequest).catch(() => null);
     if (outcome === 'unconfirmed') setHasPaid(true);
@@ -76,7 +77,7 @@ function PlanOffer({
         {!hasPaid && (
           <TextButton
             label={pendingKind === 'restore' ? t('paywall.restoring') : t('paywall.restore')}
-            onPress={() => request.isPending || sendRequest({ kind: 'restore' })}
+            onPress={() => sendRequest({ kind: 'restore' })}
           />
         )}
       </LegalLinks>

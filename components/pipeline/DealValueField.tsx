@@ -7,6 +7,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import type { PipelineEntry } from '@/src/api/types';
 import { useAutosave } from '@/src/hooks/use-autosave';
+import { useDiscardGuard } from '@/src/hooks/use-discard-guard';
 import { useEntryActions } from '@/src/hooks/use-entry-actions';
 import { formatDecimal, formatMoney } from '@/src/lib/number-formatting';
 import { parseAmount } from '@/src/lib/number-parsing';
@@ -29,6 +30,7 @@ export function DealValueField({ entry }: { entry: PipelineEntry }): ReactNode {
   const currencyNames = t('currencies', { returnObjects: true });
   const dealValue = parseAmount(value);
   const isValid = isValidAmount(value);
+  useDiscardGuard(!isValid);
 
   return (
     <>

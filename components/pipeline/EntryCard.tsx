@@ -18,6 +18,7 @@ import { formatMoney } from '@/src/lib/number-formatting';
 import { createStyles } from '@/src/theme/use-theme';
 
 import { EntryMenu } from './EntryMenu';
+import { StagePill } from './StagePill';
 import { SyncStatus } from './SyncStatus';
 
 function formatStageDate(entry: PipelineEntry): string {
@@ -28,9 +29,8 @@ function formatStageDate(entry: PipelineEntry): string {
 }
 
 function EntryBadge({ entry }: { entry: PipelineEntry }): ReactNode {
-  const { t } = useTranslation();
   const { archiveReason, stage, dealValue, currency } = entry;
-  if (archiveReason) return <Pill tint="slate" label={t(`pipeline.reasons.${archiveReason}`)} />;
+  if (archiveReason) return <StagePill entry={entry} />;
   if (stage !== 'won' || !dealValue || !currency) return null;
   return <Pill tint="green" label={formatMoney(dealValue, currency)} />;
 }

@@ -8,13 +8,14 @@ import { RADII, SPACING } from '@/constants/tokens';
 import { useCopyText } from '@/src/hooks/use-external-actions';
 import { useRefusedEdits } from '@/src/hooks/use-queue';
 import { useUserSession } from '@/src/hooks/use-user-session';
+import { formatEmailText } from '@/src/lib/mailto';
 import { getResourceId, type QueuedEdit } from '@/src/sync/edits';
 import { createStyles } from '@/src/theme/use-theme';
 
 const REFUSAL_CODES = ['entry_deleted', 'entry_changed', 'not_found', 'limit_exceeded'] as const;
 
 function getTypedText(edit: QueuedEdit): string | undefined {
-  if (edit.kind === 'updatePitch') return `${edit.changes.subject}\n\n${edit.changes.body}`;
+  if (edit.kind === 'updatePitch') return formatEmailText(edit.changes);
   return edit.kind === 'updateEntry' ? edit.changes.note : undefined;
 }
 
@@ -32,7 +33,8 @@ export function RefusedEditDialog(): ReactNode {
   // Each edit holds the field's whole text, so the last one supersedes the others.
   const typedText = edits.map(getTypedText).filter(Boolean).at(-1);
   const code = REFUSAL_CODES.find((value) => value === firstEdit.refusalCode) ?? 'unknown';
-  const dismiss = (): Promise<unknown> => Promise.all(edits.map(({ id }) => queue.removeEdit(id)));
+  const removeEdits = (): Promise<unknown> =>
+    Promise.all(edits.map(({ id }) => queue.removeEdit(id)));
 
   return (
     <Dialog
@@ -51,7 +53,7 @@ export function RefusedEditDialog(): ReactNode {
           />
         </>
       )}
-      <Button variant="secondary" label={t('common.done')} onPress={dismiss} />
+      <Button variant="secondary" label={t('common.done')} onPress={removeEdits} />
     </Dialog>
   );
 }

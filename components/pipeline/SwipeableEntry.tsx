@@ -48,8 +48,9 @@ export const SwipeableEntry = memo(function SwipeableEntry(props: SwipeableEntry
   const previousStage = getAdjacentStage(entry.stage, -1);
 
   function completeSwipe(direction: SwipeDirection): void {
-    // The list reuses this row for another entry.
+    // The list reuses this row for another entry. Only `close` lets it receive taps again.
     swipeableRef.current?.reset();
+    swipeableRef.current?.close();
     const stage = direction === SwipeDirection.RIGHT ? nextStage : previousStage;
     void (stage ? moveEntry(entry.brand, stage) : deleteEntry(entry.brand));
   }

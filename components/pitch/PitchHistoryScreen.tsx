@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { RowCardItem } from '@/components/ui/Card';
 import { NavigationHeader } from '@/components/ui/Headers';
 import { MessageCard } from '@/components/ui/MessageCard';
-import { PageFooter } from '@/components/ui/PageFooter';
+import { loadNextPage, PageFooter } from '@/components/ui/PageFooter';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { RowCardSkeleton } from '@/components/ui/Skeleton';
@@ -29,7 +29,7 @@ export function PitchHistoryScreen(): ReactNode {
           </RowCardItem>
         )}
         onRefresh={query.refetch}
-        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         ListEmptyComponent={
           pitches ? (
             <MessageCard

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeContact } from '@/components/brands/brand-text';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -63,11 +64,10 @@ export function RecipientLine({ brandId, valueRef }: RecipientLineProps): ReactN
           title={t('pitch.chooseContact')}
           onClose={() => setIsChoosing(false)}
           optionGroups={[
-            contacts.map(({ name, role, email }, index) => ({
-              title: name || email,
-              subtitle: [role, name && email].filter(Boolean).join(' · '),
-              isSelected: email === recipient,
-              onSelect: () => selectContact(index),
+            contacts.map((contact) => ({
+              ...describeContact(contact),
+              isSelected: contact.email === recipient,
+              onSelect: () => selectContact(contact),
             })),
           ]}
         />

@@ -38,7 +38,7 @@ export function AccountCard(): ReactNode {
         title={t('profile.exportPipeline')}
         subtitle={t('profile.exportPipelineHint')}
         trailing={exportPipeline.isPending ? spinner : <Chevron />}
-        onPress={() => exportPipeline.isPending || exportPipeline.mutate()}
+        onPress={exportPipeline.isPending ? undefined : () => exportPipeline.mutate()}
       />
       <ListRow
         leading={<IconTile icon="finger-print" tint="blue" />}
@@ -58,7 +58,7 @@ export function AccountCard(): ReactNode {
         title={t('profile.deleteAccount')}
         titleColor="danger"
         trailing={deleteAccount.isPending ? spinner : <Chevron />}
-        onPress={() => deleteAccount.isPending || confirmDeletion()}
+        onPress={deleteAccount.isPending ? undefined : confirmDeletion}
       />
     </RowCard>
   );

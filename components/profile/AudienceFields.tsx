@@ -12,10 +12,10 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { PlatformName } from '@/src/api/types';
 import { PLATFORM_NAMES } from '@/src/lib/domain';
-import { formatUrlForDisplay, parseHandle } from '@/src/lib/link-parsing';
+import { parseHandle } from '@/src/lib/link-parsing';
 import { formatDecimal, formatInteger } from '@/src/lib/number-formatting';
 import { parseEngagementRate, parseFollowerCount } from '@/src/lib/number-parsing';
-import type { ProfileFormValues } from '@/src/lib/profile-form';
+import { formatHandle, type ProfileFormValues } from '@/src/lib/profile-form';
 
 import { PLATFORM_ICONS } from './platform-icons';
 
@@ -29,9 +29,9 @@ function formatEngagementRate(text: string): string | null {
   return rate && formatDecimal(rate);
 }
 
-function formatHandle(text: string, platformName: PlatformName): string | null {
+function formatParsedHandle(text: string, platformName: PlatformName): string | null {
   const handle = parseHandle(text, platformName);
-  return handle && (handle.includes('://') ? formatUrlForDisplay(handle) : `@${handle}`);
+  return handle && formatHandle(handle);
 }
 
 function PlatformCard({ name, index }: { name: PlatformName; index: number }): ReactNode {
@@ -67,7 +67,7 @@ function PlatformCard({ name, index }: { name: PlatformName; index: number }): R
             aria-label={t(`profile.form.${handleKind}Of`, { platform })}
             invalidMessage={t(`profile.form.${handleKind}Error`)}
             isHintBelow
-            formatParsedValue={(text) => formatHandle(text, name)}
+            formatParsedValue={(text) => formatParsedHandle(text, name)}
             keyboardType="email-address"
             autoCapitalize="none"
             autoCorrect={false}

@@ -11,6 +11,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { PressHandler } from './Touchable';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   title: string;
@@ -29,10 +30,11 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { tints } = useTheme();
+  useAnnouncement(title);
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: tints[tint].fill }]}>
       <Icon name={icon} color={tint} />
-      <Column isFlexible accessible role="alert" aria-live="polite">
+      <Column isFlexible accessible role="alert">
         <Text variant="secondaryStrong" color={tint}>
           {title}
         </Text>

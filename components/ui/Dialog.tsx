@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { RADII, SPACING } from '@/constants/tokens';
@@ -8,6 +8,7 @@ import { createStyles } from '@/src/theme/use-theme';
 
 import { Text } from './Text';
 import { IconTile } from './Tile';
+import { useDismissKeyboardOnMount } from './use-keyboard';
 
 interface DialogProps {
   title: string;
@@ -28,6 +29,9 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper resolves a percentage against the content's own height.
+  const maxHeight = useWindowDimensions().height * 0.85;
+  useDismissKeyboardOnMount();
   return (
     <Portal>
       <Modal
@@ -35,7 +39,7 @@ export function Dialog({
         dismissable={onDismiss !== undefined}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { maxHeight }]}
       >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           {isCelebration && <IconTile icon="trophy" tint="gold" size={64} />}
@@ -54,7 +58,6 @@ export function Dialog({
 
 const useStyles = createStyles(({ colors }) => ({
   dialog: {
-    maxHeight: '85%',
     margin: SPACING.xxl,
     borderRadius: RADII.sheet,
     backgroundColor: colors.card,

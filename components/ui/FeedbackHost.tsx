@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,8 @@ import { useAppStores } from '@/src/stores/app-stores';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { useAnnouncement } from './use-announcement';
+import { useKeyboardHeight } from './use-keyboard';
 
 const SNACKBAR_DURATION_MS = 3_000;
 const ACTION_SNACKBAR_DURATION_MS = 6_000;
@@ -24,13 +26,9 @@ export function FeedbackHost(): ReactNode {
   // The snackbar clears the tab bar or a screen's footer. The Pitch tab has both.
   const hasTwoBottomBars = usePathname() === '/pitch';
 
-  useEffect(() => {
-    if (snackbar) AccessibilityInfo.announceForAccessibility(snackbar.text);
-  }, [snackbar]);
-
-  useEffect(() => {
-    if (confirmation) Keyboard.dismiss();
-  }, [confirmation]);
+  const keyboardHeight = useKeyboardHeight();
+  const marginBottom = keyboardHeight + (hasTwoBottomBars && keyboardHeight === 0 ? 140 : 84);
+  useAnnouncement(snackbar?.text);
 
   return (
     <>
@@ -41,7 +39,7 @@ export function FeedbackHost(): ReactNode {
           action={snackbar.action}
           duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={dismissSnackbar}
-          style={[styles.snackbar, { marginBottom: hasTwoBottomBars ? 140 : 84 }]}
+          style={[styles.snackbar, { marginBottom }]}
         >
           {snackbar.text}
         </Snackbar>

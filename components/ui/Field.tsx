@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -21,6 +22,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   const hintText = !!hint && (
     <Text variant="caption" color="textMuted" numberOfLines={1}>
       {hint}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/src/hooks/use-connection';
 import { useDiscardGuard } from '@/src/hooks/use-discard-guard';
+import { useFeedback } from '@/src/hooks/use-feedback';
 
 import { Banner, OfflineBanner } from './Banner';
 import { Button } from './Button';
@@ -27,13 +28,14 @@ interface FormScreenProps<Values extends FieldValues> {
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactNode {
   const { form, isFinished, errorMessage } = props;
   const { t } = useTranslation();
+  const { showSnackbar } = useFeedback();
   const isOnline = useIsOnline();
   const { isDirty } = useFormState({ control: form.control });
   useDiscardGuard(isDirty && !isFinished);
 
-  const finish = useEffectEvent(props.onFinish);
+  const notifyFinished = useEffectEvent(props.onFinish);
   useEffect(() => {
-    if (isFinished) finish();
+    if (isFinished) notifyFinished();
   }, [isFinished]);
 
   return (
@@ -45,7 +47,9 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
           {isOnline && errorMessage && <Banner title={errorMessage} />}
           <Button
             label={props.submitLabel}
-            onPress={form.handleSubmit(props.onSubmit)}
+            onPress={form.handleSubmit(props.onSubmit, () =>
+              showSnackbar({ text: t('common.formError') }),
+            )}
             isLoading={props.isSaving || isFinished}
             isDisabled={!isOnline}
           />

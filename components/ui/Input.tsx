@@ -15,7 +15,7 @@ export interface InputProps extends Omit<TextInputProps, 'maxLength'> {
 /** A text input without a label or a border. */
 export function Input({ maxCodePoints, style, ...props }: InputProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
   // The native `maxLength` counts UTF-16 units, of which an emoji has two.
   const surrogatePairCount = props.value.length - countCodePoints(props.value);
   return (
@@ -23,6 +23,7 @@ export function Input({ maxCodePoints, style, ...props }: InputProps): ReactNode
       maxLength={maxCodePoints && maxCodePoints + surrogatePairCount}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textMuted}
+      keyboardAppearance={scheme}
       cursorColor={colors.primary}
       scrollEnabled={props.multiline ? false : undefined}
       style={[styles.input, props.multiline && styles.multiline, style]}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { Row } from './Layout';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { IconTile } from './Tile';
+import { useDismissKeyboardOnMount } from './use-keyboard';
 
 export interface Option {
   title: string;
@@ -35,6 +36,9 @@ interface OptionSheetProps {
 export function OptionSheet({ title, optionGroups, onClose }: OptionSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper resolves a percentage against the content's own height.
+  const maxHeight = useWindowDimensions().height * 0.9;
+  useDismissKeyboardOnMount();
   const insets = useSafeAreaInsets();
 
   function renderOption({ icon, tint = 'blue', ...option }: Option, index: number): ReactNode {
@@ -61,7 +65,7 @@ export function OptionSheet({ title, optionGroups, onClose }: OptionSheetProps):
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.overlay}
-        contentContainerStyle={[styles.sheet, { paddingBottom: insets.bottom }]}
+        contentContainerStyle={[styles.sheet, { maxHeight, paddingBottom: insets.bottom }]}
       >
         <Row isSpread style={styles.header}>
           <Text variant="cardTitle" role="heading" numberOfLines={2}>
@@ -83,7 +87,6 @@ export function OptionSheet({ title, optionGroups, onClose }: OptionSheetProps):
 const useStyles = createStyles(({ colors }) => ({
   overlay: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    maxHeight: '90%',
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.hairline,

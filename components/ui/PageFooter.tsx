@@ -7,16 +7,19 @@ import { SPACING } from '@/constants/tokens';
 import { Banner } from './Banner';
 import { Column } from './Layout';
 
-interface PageFooterProps {
-  query: {
-    isFetchingNextPage: boolean;
-    isFetchNextPageError: boolean;
-    fetchNextPage: () => Promise<unknown>;
-  };
+interface PagedQuery {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+export function loadNextPage(query: PagedQuery): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
 }
 
 /** The loading and error states of an endless list's next page. */
-export function PageFooter({ query }: PageFooterProps): ReactNode {
+export function PageFooter({ query }: { query: PagedQuery }): ReactNode {
   const { t } = useTranslation();
   if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null;
   return (

@@ -37,7 +37,9 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             aria-label={getCount ? `${getLabel(value)}, ${getCount(value)}` : getLabel(value)}
-            onPress={() => isSelected || onChange(value)}
+            onPress={() => {
+              if (!isSelected) onChange(value);
+            }}
             style={[styles.segment, isSelected && styles.selected]}
           >
             {getCount && (

@@ -105,3 +105,9 @@ async def test_lost_connection_is_a_503_and_the_next_request_succeeds(app, sessi
 
     await second_app.state.engine.dispose()
     assert statuses == [503, 200]
+
+
+async def test_api_response_forbids_caching(client):
+    response = await client.get("/profile")
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -4,14 +4,12 @@ import type { ErrorResponse } from './types';
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
-  readonly fieldErrors: Record<string, string>;
 
   constructor(status: number, body: ErrorResponse) {
     super(body.message);
     this.name = 'ApiError';
     this.status = status;
     this.code = body.code;
-    this.fieldErrors = body.fieldErrors ?? {};
   }
 }
 

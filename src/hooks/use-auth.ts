@@ -47,7 +47,7 @@ export function useSignIn(): { signIn: () => Promise<void>; isPending: boolean; 
 }
 
 function useEraseAndSignOut(): () => Promise<void> {
-  const { notifications } = useServices();
+  const { notifications, sharing } = useServices();
   const { auth, theme, reportStorageError } = useAppStores();
   const session = useUserSession();
   return async () => {
@@ -55,6 +55,7 @@ function useEraseAndSignOut(): () => Promise<void> {
     await Promise.allSettled([
       session.eraseStoredData().catch(reportStorageError),
       notifications.cancelWeeklyReminder(),
+      sharing.deleteSharedFiles(),
     ]);
     await auth.getState().signOut();
     theme.setState({ preference: null });

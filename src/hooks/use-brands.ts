@@ -51,14 +51,14 @@ function listCachedBrands(queryClient: QueryClient): BrandSummary[] {
   ];
 }
 
-interface BrandList {
+interface BrandListResult {
   /** Undefined until there is something to show. */
   brands: BrandSummary[] | undefined;
   query: UseInfiniteQueryResult<InfiniteData<BrandPage>>;
 }
 
 /** Offline, `filter` is applied to every brand that the phone has cached. */
-export function useBrandList(filter: BrandFilter): BrandList {
+export function useBrandList(filter: BrandFilter): BrandListResult {
   const { api, queryClient } = useUserSession();
   const isOnline = useIsOnline();
   const query = useInfiniteQuery({

@@ -11,7 +11,7 @@ import type { BrandDetail, BrandSummary, CustomBrandInput } from '@/src/api/type
 import { EMPTY_BRAND_FILTER } from '@/src/lib/domain';
 import { normalizeSearchText } from '@/src/lib/text';
 import { removeDraft } from '@/src/stores/drafts-store';
-import { cacheEntry } from '@/src/sync/pipeline-cache';
+import { removeCachedEntry } from '@/src/sync/pipeline-cache';
 import { queryKeys } from '@/src/sync/query-keys';
 
 import { useUserSession } from './use-user-session';
@@ -47,7 +47,7 @@ export function useDeleteCustomBrand(brandId: string): UseMutationResult<void, E
       const edits = queue.store.getState().edits.filter((edit) => edit.brand.id === brandId);
       await Promise.all(edits.map((edit) => queue.removeEdit(edit.id)));
       removeDraft(drafts, brandId);
-      await cacheEntry(queryClient, brandId, null);
+      await removeCachedEntry(queryClient, brandId);
       queryClient.removeQueries({ queryKey: queryKeys.brand(brandId) });
       // Lists that are not on screen would otherwise keep offering the brand offline.
       queryClient.removeQueries({ queryKey: queryKeys.brandLists, type: 'inactive' });

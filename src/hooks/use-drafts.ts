@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { BrandReference, Pitch, UnlockedSpark } from '@/src/api/types';
+import { countDaysAgo } from '@/src/lib/date-formatting';
 import { MAX_LENGTHS } from '@/src/lib/domain';
 import { truncateAtWordBoundary } from '@/src/lib/text';
 import {
@@ -14,6 +15,9 @@ import {
 
 import { openTab } from './navigation';
 import { useUserSession } from './use-user-session';
+
+/** The weekly job stops choosing an event at this age, and a resumed draft stops using it. */
+const MAX_EVENT_AGE_DAYS = 7;
 
 /** A draft without the fields that change on every keystroke. */
 export type DraftSettings = Omit<Draft, 'angle' | 'typedRecipient'>;
@@ -62,8 +66,12 @@ function createComposerLauncher(store: DraftsStore): ComposerLauncher {
 
   return {
     composeForBrand(brand) {
-      const isFollowUp = Boolean(getDraft(brand)?.followUpToPitchId);
-      openComposer(brand, isFollowUp ? { followUpToPitchId: null, pitchId: null } : {});
+      const draft = getDraft(brand);
+      const isSparkStale = draft?.spark && countDaysAgo(draft.spark.eventDate) > MAX_EVENT_AGE_DAYS;
+      openComposer(brand, {
+        ...(draft?.followUpToPitchId && { followUpToPitchId: null, pitchId: null }),
+        ...(isSparkStale && { spark: null }),
+      });
     },
     composeForSpark({ brand, id, headline, eventDate }) {
       if (getDraft(brand)?.spark?.id === id) return openComposer(brand);
@@ -75,11 +83,21 @@ function createComposerLauncher(store: DraftsStore): ComposerLauncher {
       });
     },
     composeFollowUp(brand, followUpToPitchId) {
-      openComposer(brand, { followUpToPitchId, spark: null, angle: '', pitchId: null });
+      const isResumed = getDraft(brand)?.followUpToPitchId === followUpToPitchId;
+      const newFollowUp = { followUpToPitchId, spark: null, angle: '' };
+      openComposer(brand, { pitchId: null, ...(!isResumed && newFollowUp) });
     },
     openPitch({ brand, id, angle, tone, followUpToPitchId }) {
-      const spark = getDraft(brand)?.angle === angle ? getDraft(brand)?.spark : null;
-      openComposer(brand, { pitchId: id, angle, tone, followUpToPitchId, spark: spark ?? null });
+      const draft = getDraft(brand);
+      // An open form may hold an angle that the creator typed and has not generated from.
+      const hasOpenForm = draft?.pitchId === null && draft.followUpToPitchId === followUpToPitchId;
+      const settings = {
+        angle,
+        tone,
+        followUpToPitchId,
+        ...(draft?.angle !== angle && { spark: null }),
+      };
+      openComposer(brand, { pitchId: id, ...(!hasOpenForm && settings) });
     },
   };
 }

@@ -20,8 +20,15 @@ export function useEntitlement(): UseQueryResult<Entitlement> {
   return useQuery(createEntitlementQuery(useUserSession().api));
 }
 
+/** Also false for a cached entitlement that has expired, which happens offline. */
 export function useIsPro(): boolean {
-  return useEntitlement().data?.pro ?? false;
+  const { serverClock } = useAppStores();
+  const { data: isPro = false } = useQuery({
+    ...createEntitlementQuery(useUserSession().api),
+    select: ({ pro, expiresAt }) =>
+      pro && (!expiresAt || Date.parse(expiresAt) > serverClock.getTimeMs()),
+  });
+  return isPro;
 }
 
 /** Refetches the entitlement when it expires or resets, and everything that depends on Pro. */

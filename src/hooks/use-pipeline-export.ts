@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { PipelineEntry } from '@/src/api/types';
 import { i18n } from '@/src/i18n';
 import { createCsv } from '@/src/lib/csv';
+import { formatIsoDay } from '@/src/lib/date-formatting';
 import { getStageDate } from '@/src/lib/follow-ups';
 import { useServices } from '@/src/services/context';
 import { applyPipelineEdits } from '@/src/sync/edits';
@@ -13,12 +14,6 @@ import { useFeedback } from './use-feedback';
 import { useUserSession } from './use-user-session';
 
 const FILE_NAME = 'pitchfinch-pipeline.csv';
-
-/** Returns the local calendar day as YYYY-MM-DD, which every spreadsheet reads as a date. */
-function formatIsoDay(timestamp: string): string {
-  const date = new Date(timestamp);
-  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
-}
 
 function createPipelineCsv(entries: PipelineEntry[]): string {
   const rows = entries.map((entry) => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PipelineEntry, Pitch, PitchUpdate } from '@/src/api/types';
 import { getFollowUpDueTime } from '@/src/lib/follow-ups';
 import { isEmailAddress } from '@/src/lib/link-parsing';
-import { createMailtoUrl } from '@/src/lib/mailto';
+import { createMailtoUrl, formatEmailText } from '@/src/lib/mailto';
 
 import { useForegroundChange } from './use-app-state';
 import { useEntryActions } from './use-entry-actions';
@@ -49,8 +49,8 @@ export function usePitchDelivery(pitch: Pitch): PitchDelivery {
     return isFollowUp && entry ? markFollowUpSent(entry) : markAsPitched(pitch, entry);
   }
 
-  function copyEmail({ subject, body }: PitchUpdate): Promise<void> {
-    return copyText(`${subject}\n\n${body}`);
+  function copyEmail(text: PitchUpdate): Promise<void> {
+    return copyText(formatEmailText(text));
   }
 
   async function openMailApp(recipient: string, { subject, body }: PitchUpdate): Promise<void> {

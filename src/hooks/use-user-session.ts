@@ -16,15 +16,19 @@ export function useOpenedUserSession({ userId, token }: Credentials): UserSessio
   const [session, setSession] = useState<UserSession | null>(null);
 
   useEffect(() => {
-    const opening = openUserSession(services, stores, { userId, token });
+    const sessionPromise = openUserSession(services, stores, { userId, token });
     // Throwing from the updater passes a failure to the error boundary.
-    opening.then(setSession, (error) =>
+    sessionPromise.then(setSession, (error) =>
       setSession(() => {
         throw error;
       }),
     );
-    return () =>
-      void opening.then((openedSession) => openedSession.close(), stores.reportStorageError);
+    return () => {
+      sessionPromise.then(({ close }) => close(), stores.reportStorageError);
+      // An open dialog or Undo belongs to this user.
+      stores.feedback.getState().answerConfirmation(false);
+      stores.feedback.getState().dismissSnackbar();
+    };
   }, [services, stores, userId, token]);
 
   return session;

@@ -1,5 +1,5 @@
 const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const MAX_DAYS_WITHOUT_YEAR = 90;
 const DATE_WITHOUT_TIME = /^\d{4}-\d{2}-\d{2}$/;
 
@@ -31,6 +31,11 @@ export function formatDay(value: string, now: Date = new Date()): string {
   const isCurrentYear = day.getUTCFullYear() === getLocalDay(now).getUTCFullYear();
   const isClose = Math.abs(countDaysAgo(value, now)) <= MAX_DAYS_WITHOUT_YEAR;
   return (isCurrentYear || isClose ? dayFormatter : dayWithYearFormatter).format(day);
+}
+
+/** Formats `value` as "2027-01-19", which every spreadsheet reads as a date. */
+export function formatIsoDay(value: string): string {
+  return parseDay(value).toISOString().slice(0, 10);
 }
 
 /** Formats `value` as "Mar 2025". */

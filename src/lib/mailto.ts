@@ -21,3 +21,8 @@ export function createMailtoUrl({ to, subject, body }: Email): string {
   const encodedBody = encodeField(body.replace(LINE_BREAK, '\r\n'));
   return `mailto:${recipient}?subject=${encodedSubject}&body=${encodedBody}`;
 }
+
+/** Returns the email as plain text, for the clipboard. */
+export function formatEmailText({ subject, body }: { subject: string; body: string }): string {
+  return `${subject}\n\n${body}`;
+}

@@ -25,6 +25,11 @@ export const EMPTY_PROFILE_FORM: ProfileFormValues = {
   portfolioUrl: '',
 };
 
+/** A stored handle is a bare name or a URL. */
+export function formatHandle(handle: string): string {
+  return handle === '' || handle.includes('://') ? handle : `@${handle}`;
+}
+
 export function convertToFormValues(profile: Profile): ProfileFormValues {
   return {
     displayName: profile.displayName,
@@ -33,7 +38,7 @@ export function convertToFormValues(profile: Profile): ProfileFormValues {
     platforms: profile.platforms.map(({ name, followers, handle }) => ({
       name,
       followers: String(followers),
-      handle: handle && !handle.includes('://') ? `@${handle}` : (handle ?? ''),
+      handle: formatHandle(handle ?? ''),
     })),
     engagementRate: profile.engagementRate === null ? '' : formatDecimal(profile.engagementRate),
     bio: profile.bio,

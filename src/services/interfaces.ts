@@ -73,7 +73,7 @@ export interface Notifications {
   subscribeToReminderTaps(listener: () => void): Unsubscribe;
 }
 
-export interface PixelSize {
+interface PixelSize {
   width: number;
   height: number;
 }
@@ -86,6 +86,8 @@ export interface ImageCapture {
 export interface Sharing {
   sharePng(uri: string): Promise<void>;
   shareCsv(fileName: string, content: string): Promise<void>;
+  /** Deletes the files that `shareCsv` left on the phone. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface Photos {

@@ -15,8 +15,8 @@ export interface Draft {
   pitchId: string | null;
   /** Only an address that the creator typed. Contacts must never reach the disk. */
   typedRecipient: string | null;
-  /** Which of the brand's contacts receives the email when no address is typed. */
-  contactIndex: number;
+  /** The contact that the creator chose, or null for the brand's first. */
+  contactId: string | null;
   /** The server time at which a generation with an unknown outcome started. */
   generationStartedAtMs: number | null;
 }
@@ -35,7 +35,7 @@ const EMPTY_DRAFT: Omit<Draft, 'brand'> = {
   followUpToPitchId: null,
   pitchId: null,
   typedRecipient: null,
-  contactIndex: 0,
+  contactId: null,
   generationStartedAtMs: null,
 };
 

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PersistenceOptions } from '@/src/stores/persistence';
 import type { ServerClock } from '@/src/stores/server-clock';
 
-import type { Edit, QueuedEdit } from './edits';
+import { type Edit, isSuperseded, type QueuedEdit } from './edits';
 
 /** Each edit has its own key, so a write is small and can never damage another edit. */
 const KEY_PREFIX = 'edit/';
@@ -45,10 +45,16 @@ export async function loadEditQueue(
     }
   }
 
-  /** After a failure the edit is still sent from memory, which is its only way to survive. */
-  function writeEdit(edit: QueuedEdit): Promise<void> {
+  /** Resolves to false after a failure. The edit is then still sent, from memory. */
+  async function writeEdit(edit: QueuedEdit): Promise<boolean> {
     const value = JSON.stringify({ version: FORMAT_VERSION, edit });
-    return storage.setItem(KEY_PREFIX + edit.id, value).catch(onStorageError);
+    try {
+      await storage.setItem(KEY_PREFIX + edit.id, value);
+      return true;
+    } catch {
+      onStorageError();
+      return false;
+    }
   }
 
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
@@ -63,24 +69,30 @@ export async function loadEditQueue(
     store.setState(({ heldIds }) => ({ heldIds: heldIds.filter((heldId) => heldId !== id) }));
   }
 
+  async function removeEdit(id: string): Promise<void> {
+    store.setState(({ edits, refusedEdits }) => ({
+      edits: edits.filter((edit) => edit.id !== id),
+      refusedEdits: refusedEdits.filter((edit) => edit.id !== id),
+    }));
+    await storage.removeItem(KEY_PREFIX + id).catch(onStorageError);
+  }
+
   return {
     store,
     releaseEdit,
+    removeEdit,
     async addEdit(edit, options) {
       const { edits, heldIds } = store.getState();
       const timeMs = Math.max(serverClock.getTimeMs(), (edits.at(-1)?.timeMs ?? 0) + 1);
       const queuedEdit = { ...edit, id: randomUUID(), timeMs };
       store.setState({ edits: [...edits, queuedEdit], heldIds: [...heldIds, queuedEdit.id] });
-      await writeEdit(queuedEdit);
+      const isStored = await writeEdit(queuedEdit);
+      // Offline, each pause in typing would otherwise leave another copy of the text.
+      const previousEdit = edits.at(-1);
+      if (isStored && previousEdit && isSuperseded(previousEdit, edit))
+        await removeEdit(previousEdit.id);
       if (!options?.isHeld) releaseEdit(queuedEdit.id);
       return queuedEdit.id;
-    },
-    async removeEdit(id) {
-      store.setState(({ edits, refusedEdits }) => ({
-        edits: edits.filter((edit) => edit.id !== id),
-        refusedEdits: refusedEdits.filter((edit) => edit.id !== id),
-      }));
-      await storage.removeItem(KEY_PREFIX + id).catch(onStorageError);
     },
     async refuseEdit(edit, refusalCode) {
       const refusedEdit = { ...edit, refusalCode };

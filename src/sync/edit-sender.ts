@@ -23,7 +23,7 @@ export interface SenderContext {
   signal: AbortSignal;
 }
 
-/** During any `await` the session may close, or `edit` may be removed along with its brand. */
+/** During any `await` the session may close, or `edit` may be superseded or removed with its brand. */
 function isPending({ queue, signal }: SenderContext, edit: QueuedEdit): boolean {
   return !signal.aborted && queue.store.getState().edits.includes(edit);
 }
@@ -33,12 +33,12 @@ async function sendAndCache(context: SenderContext, edit: QueuedEdit): Promise<v
   if (edit.kind === 'updatePitch') {
     return writeEditedPitch(queryClient, await updatePitch(api, edit.pitchId, edit.changes));
   }
-  const stamp = { updatedAt: new Date(edit.timeMs).toISOString(), mutationId: edit.id };
+  const mutation = { updatedAt: new Date(edit.timeMs).toISOString(), mutationId: edit.id };
   if (edit.kind === 'deleteEntry') {
-    await deleteEntry(api, edit.brand.id, stamp);
+    await deleteEntry(api, edit.brand.id, mutation);
     return writeEntry(queryClient, edit.brand.id, null);
   }
-  const entry = await updateEntry(api, edit.brand.id, { ...edit.changes, ...stamp });
+  const entry = await updateEntry(api, edit.brand.id, { ...edit.changes, ...mutation });
   if (isPending(context, edit)) await writeEntry(queryClient, edit.brand.id, entry);
 }
 

@@ -28,6 +28,16 @@ export function getResourceId(edit: Edit): string {
   return edit.kind === 'updatePitch' ? edit.pitchId : edit.brand.id;
 }
 
+/** True if both edits replace only the same text, so that sending `later` alone is enough. */
+export function isSuperseded(earlier: Edit, later: Edit): boolean {
+  const isTextEdit = (edit: Edit): boolean =>
+    edit.kind === 'updatePitch' ||
+    (edit.kind === 'updateEntry' && Object.keys(edit.changes).join() === 'note');
+  return (
+    isTextEdit(earlier) && isTextEdit(later) && getResourceId(earlier) === getResourceId(later)
+  );
+}
+
 function createEntry(brand: BrandReference, changes: EntryChanges, at: string): PipelineEntry {
   const stage = changes.stage ?? 'saved';
   return {
@@ -37,6 +47,7 @@ function createEntry(brand: BrandReference, changes: EntryChanges, at: string): 
     dealValue: null,
     currency: null,
     sentPitchId: null,
+    sentPitchUpdatedAt: null,
     archiveReason: null,
     followUpCount: 0,
     lastFollowUpAt: null,
@@ -51,6 +62,7 @@ function applyChanges(entry: PipelineEntry, changes: EntryChanges, at: string): 
   if (updated.stage !== entry.stage) {
     updated.stageChanges = [...entry.stageChanges, { from: entry.stage, to: updated.stage, at }];
   }
+  if (changes.sentPitchId !== undefined) updated.sentPitchUpdatedAt = at;
   if (changes.followUpCount !== undefined) {
     updated.lastFollowUpAt = changes.followUpCount > 0 ? at : null;
   }

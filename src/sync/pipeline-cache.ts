@@ -32,12 +32,8 @@ export async function writeEntry(
   );
 }
 
-/** `writeEntry` for a change made outside the edit queue, whose worker otherwise refetches. */
-export async function cacheEntry(
-  queryClient: QueryClient,
-  brandId: string,
-  entry: PipelineEntry | null,
-): Promise<void> {
-  await writeEntry(queryClient, brandId, entry);
+/** For a deletion made outside the edit queue, whose worker otherwise restarts the fetch. */
+export async function removeCachedEntry(queryClient: QueryClient, brandId: string): Promise<void> {
+  await writeEntry(queryClient, brandId, null);
   refetchInvalidatedQueries(queryClient, queryKeys.pipeline);
 }

@@ -17,7 +17,8 @@ type EntryRow = ReturnType<typeof encodeEntry>;
 function encodeEntry({ brand, ...entry }: PipelineEntry) {
   return [
     [brand.id, brand.name, brand.category, brand.isCustom],
-    [entry.stage, entry.note, entry.dealValue, entry.currency, entry.sentPitchId],
+    [entry.stage, entry.note, entry.dealValue, entry.currency],
+    [entry.sentPitchId, entry.sentPitchUpdatedAt],
     [entry.archiveReason, entry.followUpCount, entry.lastFollowUpAt],
     [entry.createdAt, entry.updatedAt],
     entry.stageChanges.map(({ from, to, at }) => [from, to, at] as const),
@@ -26,7 +27,8 @@ function encodeEntry({ brand, ...entry }: PipelineEntry) {
 
 function decodeEntry([
   [id, name, category, isCustom],
-  [stage, note, dealValue, currency, sentPitchId],
+  [stage, note, dealValue, currency],
+  [sentPitchId, sentPitchUpdatedAt],
   [archiveReason, followUpCount, lastFollowUpAt],
   [createdAt, updatedAt],
   stageChanges,
@@ -38,6 +40,7 @@ function decodeEntry([
     dealValue,
     currency,
     sentPitchId,
+    sentPitchUpdatedAt,
     archiveReason,
     followUpCount,
     lastFollowUpAt,
@@ -50,7 +53,7 @@ function decodeEntry([
 export function encodePipelineChunks(entriesByBrandId: EntriesByBrandId): EntryRow[][] {
   const chunks = Array.from({ length: CHUNK_COUNT }, (): EntryRow[] => []);
   for (const [brandId, entry] of Object.entries(entriesByBrandId)) {
-    chunks[parseInt(brandId.charAt(0), CHUNK_COUNT)]?.push(encodeEntry(entry));
+    chunks[parseInt(brandId.charAt(0), 16)]?.push(encodeEntry(entry));
   }
   return chunks;
 }

@@ -7,6 +7,7 @@ import { COLORS, type Colors, type ColorScheme, TINTS, type Tints } from '@/cons
 type PaperTheme = Pick<MD3Theme, 'dark' | 'fonts' | 'colors'>;
 
 export interface Theme {
+  scheme: ColorScheme;
   colors: Colors;
   tints: Tints;
 }
@@ -85,7 +86,7 @@ function createThemes(scheme: ColorScheme): {
   navigation: NavigationTheme;
 } {
   return {
-    app: { colors: COLORS[scheme], tints: TINTS[scheme] },
+    app: { scheme, colors: COLORS[scheme], tints: TINTS[scheme] },
     paper: createPaperTheme(scheme),
     navigation: createNavigationTheme(scheme),
   };

@@ -9,10 +9,10 @@ export function useTheme(): Theme {
 
 /** Builds a style sheet for each color scheme and returns the hook that selects the current one. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  define: (theme: Theme) => Styles,
+  createSheet: (theme: Theme) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(define(THEMES.light.app));
-  const dark = StyleSheet.create(define(THEMES.dark.app));
+  const light = StyleSheet.create(createSheet(THEMES.light.app));
+  const dark = StyleSheet.create(createSheet(THEMES.dark.app));
   return function useStyles() {
     return usePaperTheme().dark ? dark : light;
   };

@@ -227,6 +227,18 @@ describe('editor', () => {
     expect(await screen.findByDisplayValue(/@glowhaus/)).not.toHaveDisplayValue(firstAddress);
   });
 
+  test('an address pasted over a contact is kept after a restart', async () => {
+    const { phone } = await launchAsNewCreator({ isPro: true });
+    await generateFromSpark();
+    await screen.findByDisplayValue(/@dewleaf/);
+    await typeText('To', 'press@agency.example');
+
+    await restartApp(phone);
+    await openTab('pitch');
+
+    expect(await screen.findByLabelText('To')).toHaveDisplayValue('press@agency.example');
+  });
+
   test('a contact does not reach the disk, even after it is edited', async () => {
     const { phone } = await launchAsNewCreator({ isPro: true });
     await generateFromSpark();

@@ -43,7 +43,11 @@ export async function createPhone(creator?: Creator) {
       subscribeToReminderTaps: jest.fn(() => () => {}),
     },
     imageCapture: { capturePng: jest.fn(async () => 'file:///win.png') },
-    sharing: { sharePng: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
+    sharing: {
+      sharePng: jest.fn(async () => {}),
+      shareCsv: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     photos: { saveImage: jest.fn(async () => 'saved' as const) },
   });
 

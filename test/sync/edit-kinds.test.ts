@@ -33,6 +33,16 @@ test('the last offline edit of a pitch reaches the server after a restart', asyn
   expect(await creator.request('GET', '/pitches')).toMatchObject({ items: [PITCH_TEXT] });
 });
 
+test('consecutive offline edits of one text leave a single queued edit', async () => {
+  const { app, pitch } = await startWithPitch();
+  app.phone.network.setHasNetwork(false);
+
+  await editPitch(app, pitch, { subject: 'First', body: 'First' });
+  await editPitch(app, pitch, PITCH_TEXT);
+
+  expect(app.queue.store.getState().edits).toMatchObject([{ changes: PITCH_TEXT }]);
+});
+
 test('an acknowledged pitch edit is readable after an offline restart', async () => {
   const { app, pitch } = await startWithPitch();
   await editPitch(app, pitch, PITCH_TEXT);

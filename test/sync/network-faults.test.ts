@@ -1,4 +1,4 @@
-import { cacheEntry } from '@/src/sync/pipeline-cache';
+import { removeCachedEntry } from '@/src/sync/pipeline-cache';
 
 import {
   delayNextResponse,
@@ -120,13 +120,13 @@ test('a fetch cancelled by acknowledgements restarts once, after the last edit',
 });
 
 test('a change outside the queue restarts the fetch that it cancels', async () => {
-  const { app, creator, brand, otherBrands } = await startWithEntry();
+  const { app, creator, otherBrands } = await startWithEntry();
   const listResponse = delayNextResponse(app, 'GET');
   void app.refetchPipeline();
   await listResponse.waitUntilHandled();
   await creator.updateEntry(otherBrands[0].name);
 
-  await cacheEntry(app.session.queryClient, brand.id, app.getEntry(brand));
+  await removeCachedEntry(app.session.queryClient, crypto.randomUUID());
 
   expect(await expectSynced(app, creator)).toHaveLength(2);
 });

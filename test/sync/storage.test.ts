@@ -130,6 +130,7 @@ describe('a pipeline of 5,000 entries', () => {
       dealValue: '1200.50',
       currency: 'EUR',
       sentPitchId: crypto.randomUUID(),
+      sentPitchUpdatedAt: at,
       followUpCount: 2,
       lastFollowUpAt: at,
       stageChanges: stages.map((to, index) => ({ from: stages[index - 1] ?? null, to, at })),

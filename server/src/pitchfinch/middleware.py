@@ -17,7 +17,7 @@ MAX_BODY_BYTES = 64 * 1024
 
 @dataclass
 class RequestContextMiddleware:
-    """Adds `X-Request-Id` and `X-Server-Time` to every response, a 500 included."""
+    """Adds the request id, server time and cache policy to every response, a 500 included."""
 
     app: ASGIApp
 
@@ -34,6 +34,8 @@ class RequestContextMiddleware:
                 has_response_started = True
                 headers = MutableHeaders(scope=message)
                 headers["X-Request-Id"] = request_id
+                # A phone's HTTP cache would write contacts to its disk.
+                headers.setdefault("Cache-Control", "no-store")
                 headers["X-Server-Time"] = str(int(get_current_time().timestamp() * 1000))
             await send(message)
 

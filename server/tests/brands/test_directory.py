@@ -94,10 +94,15 @@ async def test_detail_counts_contacts(session, client, brand):
 
 
 async def test_pro_user_reads_contacts(session, pro_client, brand):
-    await create_contact(session, brand)
+    contact = await create_contact(session, brand)
 
     assert await list_items(pro_client, f"/brands/{brand.id}/contacts") == [
-        {"name": "Lena Park", "role": "Partnerships", "email": "lena@dewleaf.example"}
+        {
+            "id": str(contact.id),
+            "name": "Lena Park",
+            "role": "Partnerships",
+            "email": "lena@dewleaf.example",
+        }
     ]
 
 

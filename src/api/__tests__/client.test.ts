@@ -54,7 +54,7 @@ test('the server time is reported before the body arrives', async () => {
 });
 
 test("the server's error body becomes an ApiError", async () => {
-  const body = { code: 'invalid_input', message: 'Invalid.', fieldErrors: { bio: 'Too long.' } };
+  const body = { code: 'invalid_input', message: 'Invalid.' };
   const client = await startClient(createHandler(422, JSON.stringify(body)));
 
   const error = await client.sendRequest().catch((cause) => cause);

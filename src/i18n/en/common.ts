@@ -13,6 +13,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  formError: 'Check the fields marked in red.',
   goBack: 'Go back',
   linkError: 'Couldn’t open that link.',
   loadErrorMessage: 'It’s on our side. Try again in a moment.',

@@ -30,6 +30,14 @@ test('follow-ups of an earlier pitch do not count', () => {
   expect(getFollowUpStatus(entry, 34 * DAY_MS)).toBe('due');
 });
 
+test('marking a new pitch as sent restarts the follow-ups', () => {
+  const fields = { followUpCount: 2, lastFollowUpAt: formatDay(10) };
+  const entry = createEntry('pitched', { ...fields, sentPitchUpdatedAt: formatDay(30) });
+
+  expect(getFollowUpStatus(entry, 34 * DAY_MS - 1)).toBe('waiting');
+  expect(getFollowUpStatus(entry, 34 * DAY_MS)).toBe('due');
+});
+
 test.each(['saved', 'responded', 'won'])('a %s entry has no follow-up', (stage) => {
   expect(getFollowUpStatus(createEntry(stage), 99 * DAY_MS)).toBe('none');
 });

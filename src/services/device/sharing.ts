@@ -14,4 +14,10 @@ export const sharing: Sharing = {
     file.write(content);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
+
+  async deleteSharedFiles() {
+    for (const item of Paths.cache.list()) {
+      if (item.uri.endsWith('.csv')) item.delete();
+    }
+  },
 };

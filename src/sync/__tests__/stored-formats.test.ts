@@ -9,7 +9,7 @@ const BRAND_JSON = '{"id":"b1","name":"Oak","category":"food","isCustom":false}'
 const VERSION_1_RECORDS = {
   auth: '{"state":{"account":{"userId":"u1","isOnboarded":true}},"version":1}',
   theme: '{"state":{"preference":"dark"},"version":1}',
-  'user/u1/drafts': `{"state":{"activeBrandId":"b1","drafts":{"b1":{"brand":${BRAND_JSON},"angle":"Picnic","tone":"bold","spark":null,"followUpToPitchId":null,"pitchId":"p1","typedRecipient":"pr@oak.example","contactIndex":0,"generationStartedAtMs":null}}},"version":1}`,
+  'user/u1/drafts': `{"state":{"activeBrandId":"b1","drafts":{"b1":{"brand":${BRAND_JSON},"angle":"Picnic","tone":"bold","spark":null,"followUpToPitchId":null,"pitchId":"p1","typedRecipient":"pr@oak.example","contactId":null,"generationStartedAtMs":null}}},"version":1}`,
   'user/u1/edit/e3': `{"version":1,"edit":{"kind":"deleteEntry","brand":${BRAND_JSON},"id":"e3","timeMs":3000}}`,
   'user/u1/edit/e1': `{"version":1,"edit":{"kind":"updateEntry","brand":${BRAND_JSON},"changes":{"stage":"won"},"id":"e1","timeMs":1000}}`,
   'user/u1/edit/e2': `{"version":1,"edit":{"kind":"updatePitch","brand":${BRAND_JSON},"pitchId":"p1","changes":{"subject":"Hi","body":"Hello"},"id":"e2","timeMs":2000}}`,

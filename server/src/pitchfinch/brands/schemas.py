@@ -57,6 +57,7 @@ class BrandDetail(BrandSummary):
 
 
 class Contact(ApiModel):
+    id: UUID
     name: str
     role: str
     email: str

@@ -52,6 +52,7 @@ class PipelineEntry(ApiModel):
     deal_value: Decimal | None
     currency: str | None
     sent_pitch_id: UUID | None
+    sent_pitch_updated_at: datetime | None
     archive_reason: ArchiveReason | None
     follow_up_count: int
     last_follow_up_at: datetime | None

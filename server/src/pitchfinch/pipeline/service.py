@@ -26,6 +26,7 @@ def select_entries_with_history(user: User) -> Select[*tuple[Any, ...]]:
             PipelineEntry.deal_value,
             PipelineEntry.currency,
             PipelineEntry.sent_pitch_id,
+            PipelineEntry.sent_pitch_updated_at,
             PipelineEntry.archive_reason,
             PipelineEntry.follow_up_count,
             PipelineEntry.last_follow_up_at,

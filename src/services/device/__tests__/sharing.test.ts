@@ -30,3 +30,11 @@ test('a second export replaces the content of the first', async () => {
 
   expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe('Brand\r\n');
 });
+
+test('deletes an exported file on request', async () => {
+  await sharing.shareCsv('pipeline.csv', 'Brand\r\n');
+
+  await sharing.deleteSharedFiles();
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
