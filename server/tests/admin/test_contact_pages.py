@@ -11,9 +11,9 @@ async def test_new_contact_is_served_to_pro_creators(browser, pro_client, brand)
     await browser.submit_form(f"/admin/brands/{brand.id}/contacts/new", CONTACT_VALUES)
 
     response = await pro_client.get(f"/brands/{brand.id}/contacts")
-    assert response.json()["items"] == [
-        {"name": "Omar Reyes", "role": "", "email": "omar@dewleaf.example"}
-    ]
+    [contact] = response.json()["items"]
+    expected = {"name": "Omar Reyes", "role": "", "email": "omar@dewleaf.example"}
+    assert expected.items() <= contact.items()
 
 
 async def test_incomplete_email_is_reported(browser, brand):

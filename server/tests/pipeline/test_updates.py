@@ -26,7 +26,7 @@ async def test_update_without_fields_creates_a_saved_entry(client, brand):
             "dealValue": None,
             "currency": None,
             "sentPitchId": None,
-        "sentPitchUpdatedAt": None,
+            "sentPitchUpdatedAt": None,
             "archiveReason": None,
             "followUpCount": 0,
             "lastFollowUpAt": None,
