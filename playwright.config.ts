@@ -48,7 +48,6 @@ export default defineConfig<AppOptions>({
       command: `npx expo start dev --no-dev --localhost --port ${APP_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
       url: APP_URL,
-      reuseExistingServer: true,
     },
   ],
 });

@@ -56,7 +56,7 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       await page.waitForLoadState();
       // A dialog's backdrop covers only the viewport.
       const fullPage = !(await page.getByRole('dialog').isVisible());
-      await captureBothThemes(page, `admin-${name}-${size}`, { fullPage });
+      await captureBothThemes(page, `admin/${name}-${size}`, { fullPage });
       const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
       expect(pageWidth).toBeLessThanOrEqual(viewport.width);
     }

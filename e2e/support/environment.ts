@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const API_PORT = Number(process.env.E2E_API_PORT ?? 8091);
-export const APP_PORT = 8090;
+export const APP_PORT = API_PORT - 1;
 export const API_URL = `http://localhost:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 export const OUTPUT_DIRECTORY = `test-results/${API_PORT}`;

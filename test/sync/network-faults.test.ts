@@ -112,7 +112,8 @@ test('a fetch cancelled by acknowledgements restarts once, after the last edit',
   await listResponse.waitUntilHandled();
   await creator.updateEntry(otherBrands[0].name);
 
-  await Promise.all(['1', '2', '3'].map((note) => app.updateEntry(brand, { note })));
+  const stages = ['pitched', 'responded', 'won'];
+  await Promise.all(stages.map((stage) => app.updateEntry(brand, { stage })));
 
   expect(await expectSynced(app, creator)).toHaveLength(2);
   const methods = app.phone.network.exchanges.map(({ request }) => request.method);
