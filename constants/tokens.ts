@@ -120,7 +120,7 @@ export const TYPOGRAPHY = {
   bodyStrong: { fontSize: 15, lineHeight: 22, fontWeight: '600' },
   secondary: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   secondaryStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
-  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', letterSpacing: -0.1 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   pill: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   label: {

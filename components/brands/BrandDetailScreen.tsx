@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { RowCardSkeleton, Skeleton } from '@/components/ui/Skeleton';
+import { RowCardSkeleton, RowSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { hasErrorCode } from '@/src/api/errors';
 import type { BrandDetail, BrandReference } from '@/src/api/types';
@@ -81,7 +81,13 @@ export function BrandDetailScreen({ brandId }: { brandId: string }): ReactNode {
       </FallbackScreen>
     );
   }
-  if (!brand) return <FallbackScreen>{fallback}</FallbackScreen>;
+  if (!brand)
+    return (
+      <FallbackScreen>
+        {query.isPending && <RowSkeleton />}
+        {fallback}
+      </FallbackScreen>
+    );
   return (
     <Screen
       header={<NavigationHeader trailing={brand.isCustom && <CustomBrandMenu brand={brand} />} />}

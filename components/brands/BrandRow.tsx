@@ -26,7 +26,7 @@ interface BrandRowProps {
 export const BrandRow = memo(function BrandRow({ brand, onSelect }: BrandRowProps): ReactNode {
   return (
     <ListRow
-      leading={<BrandTile brand={brand} />}
+      leading={<BrandTile brand={brand} size={40} />}
       title={brand.name}
       badge={<BrandBadge brand={brand} />}
       subtitle={formatBrandSubtitle(brand)}

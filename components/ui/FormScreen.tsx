@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/src/hooks/use-connection';
 import { useDiscardGuard } from '@/src/hooks/use-discard-guard';
-import { useFeedback } from '@/src/hooks/use-feedback';
 
 import { Banner, OfflineBanner } from './Banner';
 import { Button } from './Button';
@@ -26,11 +25,13 @@ interface FormScreenProps<Values extends FieldValues> {
 
 /** A modal form that is saved on the server. It keeps its values until the save succeeds. */
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactNode {
-  const { form, isFinished, errorMessage } = props;
+  const { form, isFinished } = props;
   const { t } = useTranslation();
-  const { showSnackbar } = useFeedback();
   const isOnline = useIsOnline();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
+  // The invalid field may be scrolled out of view.
+  const hasInvalidField = isSubmitted && Object.keys(errors).length > 0;
+  const errorMessage = hasInvalidField ? t('common.formError') : props.errorMessage;
   useDiscardGuard(isDirty && !isFinished);
 
   const notifyFinished = useEffectEvent(props.onFinish);
@@ -47,9 +48,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
           {isOnline && errorMessage && <Banner title={errorMessage} />}
           <Button
             label={props.submitLabel}
-            onPress={form.handleSubmit(props.onSubmit, () =>
-              showSnackbar({ text: t('common.formError') }),
-            )}
+            onPress={form.handleSubmit(props.onSubmit)}
             isLoading={props.isSaving || isFinished}
             isDisabled={!isOnline}
           />

@@ -23,7 +23,7 @@
       }
       /* Inter runs wider than the phones' system fonts. */
       #root [dir] {
-        word-spacing: -0.04em;
+        word-spacing: -0.5px;
       }
       #root input,
       #root textarea {

@@ -46,8 +46,8 @@ export const pitch = {
   warnings: {
     none: 'No blanks or mismatched stats',
     placeholder: 'Fill in {{text}}',
-    followerCount: 'Check “{{text}}”: it differs from the followers in your profile',
-    engagementRate: 'Check “{{text}}”: it differs from the engagement rate in your profile',
+    followerCount: '“{{text}}” differs from your profile',
+    engagementRate: '“{{text}}” differs from your profile',
   },
   openMailApp: 'Open in mail app',
   noMailApp: 'Couldn’t open a mail app.',
