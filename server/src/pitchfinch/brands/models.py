@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from pitchfinch.categories import Category
@@ -28,8 +28,15 @@ class Brand(Base):
         Index(
             "ix_brands_search_name_trigrams",
             "search_name",
+            "category",
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
+        # Serves the searches that are too short to have a trigram.
+        Index(
+            "ix_brands_search_name_characters",
+            text("string_to_array(search_name, NULL::text)"),
+            postgresql_using="gin",
         ),
     )
 

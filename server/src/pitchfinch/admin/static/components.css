@@ -93,6 +93,7 @@ a.statistic:hover,
   font-weight: 800;
   letter-spacing: -0.02em;
   line-height: 1.21;
+  white-space: nowrap;
 }
 
 .empty-state {
