@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { ConnectionError, hasErrorCode } from '@/src/api/errors';
 import { GENERATION_TIMEOUT_MS, generatePitch, listPitches } from '@/src/api/pitches-api';
-import type { Pitch } from '@/src/api/types';
+import type { Entitlement, Pitch } from '@/src/api/types';
 import { removeUnstorableCharacters } from '@/src/lib/text';
 import { useAppStores } from '@/src/stores/app-stores';
 import type { Draft } from '@/src/stores/drafts-store';
@@ -60,7 +60,7 @@ function useGenerationRecovery(draft: DraftSettings, isEnabled: boolean): void {
 }
 
 export function useGeneration(draft: DraftSettings): Generation {
-  const { api, drafts } = useUserSession();
+  const { api, drafts, queryClient } = useUserSession();
   const { serverClock } = useAppStores();
   const isOnline = useIsOnline();
   const brandId = draft.brand.id;
@@ -78,7 +78,13 @@ export function useGeneration(draft: DraftSettings): Generation {
         sparkId: spark?.id,
         followUpToPitchId,
       }),
-    onSuccess: (pitch) => finishGeneration(pitch),
+    onSuccess({ remainingGenerations, ...pitch }) {
+      queryClient.setQueryData<Entitlement>(
+        queryKeys.entitlement,
+        (entitlement) => entitlement && { ...entitlement, remainingGenerations },
+      );
+      return finishGeneration(pitch);
+    },
     async onError(cause) {
       // Without a response the outcome is unknown, and recovery takes over.
       if (cause instanceof ConnectionError) return;
