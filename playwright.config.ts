@@ -27,6 +27,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 300_000 },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',

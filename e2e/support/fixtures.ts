@@ -1,10 +1,16 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, type BrowserContext, expect } from '@playwright/test';
 
 import { APP_URL, BUNDLE_FILE } from './environment';
 
 export interface AppOptions {
   /** Matches the page errors and console errors that a test causes on purpose. */
   expectedError: RegExp | null;
+}
+
+export async function serveSavedBundle(context: BrowserContext) {
+  await context.route(`${APP_URL}/index.tsx.bundle?*`, (route) =>
+    route.fulfill({ path: BUNDLE_FILE }),
+  );
 }
 
 /** Runs on a phone-sized touch screen, and fails on any unexpected page error or console error. */
@@ -15,9 +21,7 @@ export const test = base.extend<AppOptions & { errorCheck: void }>({
   actionTimeout: 15_000,
   expectedError: [null, { option: true }],
   context: async ({ context }, runTest) => {
-    await context.route(`${APP_URL}/index.tsx.bundle?*`, (route) =>
-      route.fulfill({ path: BUNDLE_FILE }),
-    );
+    await serveSavedBundle(context);
     await runTest(context);
   },
   errorCheck: [
