@@ -5,8 +5,15 @@ import { API_URL } from '../support/environment';
 const CURATOR_EMAIL = 'curator@pitchfinch.example';
 const CURATOR_PASSWORD = 'pitchfinch-dev';
 
+const serverUrlsByPage = new WeakMap<Page, string>();
+
+/** Directs `page` to a server other than the shared one. */
+export function setServerUrl(page: Page, url: string): void {
+  serverUrlsByPage.set(page, url);
+}
+
 export async function openPage(page: Page, path: string): Promise<void> {
-  await page.goto(`${API_URL}/admin/${path}`);
+  await page.goto(`${serverUrlsByPage.get(page) ?? API_URL}/admin/${path}`);
 }
 
 export async function clickButton(page: Page, name: string): Promise<void> {

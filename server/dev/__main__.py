@@ -9,6 +9,7 @@ import typer
 import uvicorn
 
 from dev.app import create_dev_app
+from dev.curator import create_dev_curator
 from dev.databases import (
     create_database,
     create_temporary_database,
@@ -22,10 +23,10 @@ from pitchfinch.log_config import configure_logging
 from pitchfinch.migrations import migrate_database
 
 
-async def load_sample_data(database_url: str) -> None:
+async def load_initial_data(database_url: str, *, is_empty: bool) -> None:
     engine = create_database_engine(database_url)
     async with create_session_factory(engine).begin() as session:
-        await seed_database(session)
+        await (create_dev_curator(session) if is_empty else seed_database(session))
     await engine.dispose()
 
 
@@ -35,6 +36,7 @@ def run_dev_server(
     temporary_database: Annotated[
         bool, typer.Option("--temporary-database", help="Use a new database, dropped on exit.")
     ] = False,
+    empty: Annotated[bool, typer.Option("--empty", help="Load no sample brands.")] = False,
 ) -> None:
     """Serve the API with sample data, a fake sign-in and a fake AI model."""
     # By default SIGTERM ends the process without running the clean-up below.
@@ -48,7 +50,7 @@ def run_dev_server(
                 asyncio.run(create_database(database_url))
             app = create_dev_app(database_url)
             migrate_database(database_url)
-        asyncio.run(load_sample_data(database_url))
+        asyncio.run(load_initial_data(database_url, is_empty=empty))
         typer.echo(f"Using the database {get_database_name(database_url)}.")
         config = uvicorn.Config(app, host=host, port=port, timeout_graceful_shutdown=1)
         configure_logging()

@@ -16,11 +16,11 @@ async function findFreePort() {
 }
 
 /** Starts the development server on a temporary database, which `stop` drops. */
-async function startDevServer() {
+async function startDevServer(extraArguments = []) {
   const port = await findFreePort();
   const serverProcess = spawn(
     path.join(SERVER_DIRECTORY, '.venv/bin/python'),
-    ['-m', 'dev', '--temporary-database', '--port', String(port)],
+    ['-m', 'dev', '--temporary-database', '--port', String(port), ...extraArguments],
     { cwd: SERVER_DIRECTORY },
   );
   const exit = once(serverProcess, 'exit');
