@@ -16,10 +16,19 @@ function showProgress({ doneCount, totalCount }) {
   if (caption.textContent !== text) caption.textContent = text;
 }
 
+// A reload would cancel a navigation that the curator has just started.
+let isLeaving = false;
+window.addEventListener('beforeunload', () => (isLeaving = true));
+window.addEventListener('pageshow', () => (isLeaving = false));
+
+function reloadUnlessLeaving() {
+  if (!isLeaving) location.reload();
+}
+
 // Reloading while the server is down would replace the page with the browser's error page.
 async function reloadWhenReachable() {
   const response = await fetch(location.href).catch(() => null);
-  if (response?.ok) location.reload();
+  if (response?.ok) reloadUnlessLeaving();
   else setTimeout(reloadWhenReachable, RETRY_DELAY_MS);
 }
 
@@ -35,6 +44,6 @@ socket.addEventListener('message', (event) => {
   showProgress(progress);
   if (progress.status !== 'running') {
     socket.removeEventListener('close', handleDisconnect);
-    location.reload();
+    reloadUnlessLeaving();
   }
 });
