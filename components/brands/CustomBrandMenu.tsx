@@ -9,18 +9,20 @@ import { getErrorMessage } from '@/src/hooks/error-messages';
 import { openTab } from '@/src/hooks/navigation';
 import { useDeleteCustomBrand } from '@/src/hooks/use-custom-brands';
 import { useFeedback } from '@/src/hooks/use-feedback';
-import { useEntry } from '@/src/hooks/use-pipeline';
+import { useEntry, usePipelineQuery } from '@/src/hooks/use-pipeline';
 import { usePitches } from '@/src/hooks/use-pitches';
 
 /** Returns the confirmation text, which names what is deleted along with the brand. */
 function useDeletionMessage(brandId: string): string {
   const { t } = useTranslation();
   const entry = useEntry(brandId);
+  const isPipelineLoaded = usePipelineQuery().data !== undefined;
   const { pitches, query } = usePitches(brandId);
   const isPitchCountKnown = query.data !== undefined && !query.hasNextPage;
   const count = pitches?.length ?? 0;
   return [
     entry && t('brands.deleteDialog.entry', { stage: t(`common.stages.${entry.stage}`) }),
+    !entry && !isPipelineLoaded && t('brands.deleteDialog.anyEntry'),
     isPitchCountKnown && count > 0 && t('brands.deleteDialog.pitches', { count }),
     !isPitchCountKnown && t('brands.deleteDialog.allPitches'),
     t('brands.deleteDialog.final'),

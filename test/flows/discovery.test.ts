@@ -164,13 +164,14 @@ describe('custom brands', () => {
       },
     });
     await openBrand(creator, 'Corner Bakery');
+    await screen.findByRole('button', { name: 'Pitched, open in pipeline' });
     await press('Brand options');
     await press(/Delete brand/);
     await expectText(/Pitched pipeline entry.*pitch(es)? to it/);
 
     await press(/^Delete$/);
 
-    await expectText('Brand deleted');
+    await expectNoText('Corner Bakery');
     await expectServerEntries(creator, []);
   });
 });

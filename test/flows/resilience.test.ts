@@ -1,4 +1,6 @@
-import { fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import * as BrandTileModule from '@/components/brands/BrandTile';
 import * as EntryCardModule from '@/components/pipeline/EntryCard';
@@ -172,13 +174,24 @@ describe('rendering', () => {
     jest.spyOn(HeadersModule, 'NavigationHeader'),
   ];
 
-  /** Returns how often those components render during one synchronous keystroke. */
-  function countKeystrokeRenders(label: string): number {
-    const field = screen.getByLabelText(label);
-    expect(renderSpies[0]).toHaveBeenCalled();
-    jest.clearAllMocks();
-    fireEvent.changeText(field, 'x');
-    return renderSpies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
+  const countRenders = () => renderSpies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
+
+  /** A list draws its rows in stages, and responses arrive after the first content. */
+  async function waitUntilIdle() {
+    let previousCount;
+    do {
+      previousCount = countRenders();
+      await act(() => delay(200));
+    } while (countRenders() !== previousCount);
+  }
+
+  /** Returns how often those components render during one keystroke. */
+  async function countKeystrokeRenders(label: string) {
+    await waitUntilIdle();
+    const previousCount = countRenders();
+    expect(previousCount).toBeGreaterThan(0);
+    fireEvent.changeText(screen.getByLabelText(label), 'x');
+    return countRenders() - previousCount;
   }
 
   test('a keystroke in the brand search renders no row', async () => {
@@ -186,7 +199,7 @@ describe('rendering', () => {
     await openTab('brands');
     await expectText('Alder Run');
 
-    expect(countKeystrokeRenders('Search brands')).toBe(0);
+    expect(await countKeystrokeRenders('Search brands')).toBe(0);
   });
 
   test('a keystroke in the notes renders nothing else', async () => {
@@ -196,14 +209,14 @@ describe('rendering', () => {
     await openEntry(creator, 'Circuit Nine');
     await expectText('No pitches yet');
 
-    expect(countKeystrokeRenders('Notes')).toBe(0);
+    expect(await countKeystrokeRenders('Notes')).toBe(0);
   });
 
   test('a keystroke in the angle renders nothing else', async () => {
     await launchAsNewCreator();
     await press('Pitch Dewleaf Skin');
 
-    expect(countKeystrokeRenders('Angle (optional)')).toBe(0);
+    expect(await countKeystrokeRenders('Angle (optional)')).toBe(0);
   });
 
   test('a keystroke in the email renders nothing else', async () => {
@@ -211,7 +224,7 @@ describe('rendering', () => {
     await generateFromSpark();
     await expectText('2 of 3 free left');
 
-    expect(countKeystrokeRenders('Message')).toBe(0);
+    expect(await countKeystrokeRenders('Message')).toBe(0);
   });
 
   test('moving one of 5,000 entries renders no other visible entry again', async () => {
@@ -222,6 +235,7 @@ describe('rendering', () => {
     await press(/^Saved/, 'radio');
     const [menuButton] = await screen.findAllByLabelText(/^Options for/);
     await fireEventAsync.press(menuButton);
+    await waitUntilIdle();
     const listRenderedIds = () => renderEntryCard.mock.calls.map(([{ entry }]) => entry.brand.id);
     const visibleIds = new Set(listRenderedIds());
     renderEntryCard.mockClear();

@@ -31,6 +31,7 @@ export const brands = {
   deleteDialog: {
     title: 'Delete {{brandName}}?',
     entry: 'Its {{stage}} pipeline entry goes with it, notes and history included.',
+    anyEntry: 'Any pipeline entry goes with it, notes and history included.',
     pitches_one: 'Your 1 pitch to it is deleted too.',
     pitches_other: 'Your {{count}} pitches to it are deleted too.',
     allPitches: 'All your pitches to it are deleted too.',
